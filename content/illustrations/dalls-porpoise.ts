@@ -1,0 +1,88 @@
+import type { Drawing } from '../../scripts/illustrations/types';
+
+export const drawing: Drawing = {
+  description:
+    'A thickset black porpoise with a tiny head, a large white flank patch and a deep tail stock. Its triangular fin and its flukes are frosted with white.',
+  parts: [
+    {
+      name: 'far fluke',
+      outline: '1018,304! 1046,278 1090,262 1136,262!7 1130,284 1118,306 1098,322!',
+      color: '#28303a',
+      roundness: 0.35,
+      isFar: true,
+      markings: [
+        {
+          kind: 'stroke',
+          name: 'white frosting',
+          line: '1134,260 1129,284 1114,310',
+          color: '#eef3f6',
+          width: 22,
+          blur: 4,
+          taper: 'none',
+        },
+      ],
+    },
+    {
+      name: 'far flipper',
+      outline: '186,376! 188,416 208,452 240,470!12 242,432 236,390!',
+      color: '#28303a',
+      roundness: 0.4,
+      isFar: true,
+    },
+    {
+      name: 'body',
+      outline:
+        '33,334!16 60,304 108,265 184,220 290,184 420,170 560,178 690,201 800,222 890,238 960,267 1026,301 1102,321! 1032,332 970,356 900,387 810,406 690,432 540,453 390,451 260,425 160,391 84,362',
+      color: '#181d25',
+      fins: {
+        dorsalFin: '400,184! 446,164 488,122 524,86 552,80!10 566,122 598,164 660,208! 530,220!',
+        nearFluke:
+          '998,298! 1054,309 1102,321 1134,335 1154,360 1162,388!8 1108,383 1062,361 1028,338 998,328!',
+      },
+      contours: [
+        {
+          name: 'back muscle',
+          shape: '300,206 680,226 940,290! 680,284 380,270',
+          height: 8,
+          blur: 20,
+        },
+      ],
+      markings: [
+        {
+          kind: 'patch',
+          name: 'white flank patch',
+          shape: '404,460! 396,390 420,326 490,296 600,296 710,316 786,352 806,392 790,450!',
+          color: '#eef3f6',
+          blur: 1.2,
+        },
+        {
+          kind: 'patch',
+          name: 'frosted fin',
+          shape: '470,126! 520,134 584,156! 600,60! 480,60!',
+          color: '#e1e7ec',
+          blur: 7,
+          roughness: 4,
+          grain: 10,
+        },
+        {
+          kind: 'stroke',
+          name: 'frosted fluke',
+          line: '1110,322 1136,338 1153,362 1160,390',
+          color: '#eef3f6',
+          width: 26,
+          blur: 4,
+          taper: 'start',
+        },
+        { kind: 'groove', name: 'mouth', line: '40,335 78,334 116,329', width: 2.8, taper: 'end' },
+        { kind: 'eye', name: 'eye', center: [138, 308], radius: 6.5 },
+      ],
+    },
+    {
+      name: 'near flipper',
+      outline: '186,356! 200,396 240,434 302,454!20 276,416 256,382 242,354!',
+      color: '#181d25',
+      roundness: 0.4,
+      rootFade: { transparent: [212, 356], opaque: [222, 378] },
+    },
+  ],
+};
