@@ -1,0 +1,141 @@
+import { createEllipse } from '../../scripts/illustrations/shapes';
+import type { Drawing } from '../../scripts/illustrations/types';
+
+export const drawing: Drawing = {
+  description:
+    'A grey-brown beaked whale with a flat forehead and a steeply arched lower jaw, topped by a barnacle-tufted tusk that rises above the head. Pale oval spots and long scars cover its body.',
+  parts: [
+    {
+      name: 'far fluke',
+      outline: '1008,306! 1038,279 1078,260 1122,253!3 1113,282 1118,316!',
+      color: '#4b4e55',
+      roundness: 0.35,
+      isFar: true,
+    },
+    {
+      name: 'body',
+      outline:
+        '36,326!8 66,314 120,298 170,278 230,254 320,228 440,210 570,207 700,220 830,249 950,280 1040,300 1117,314! 1040,330 960,348 850,375 720,404 580,420 450,419 330,402 230,378 150,358 80,343',
+      color: '#5a5b60',
+      fins: {
+        dorsalFin:
+          'M640 215C700 220 722 210 748 194C766 182 784 174 798 172C804 172 805 176 802 181C793 198 792 216 802 230C810 241 832 250 870 263L740 266Z',
+        nearFluke:
+          '990,294! 1056,303 1117,313! 1134,347 1163,382!3 1104,375 1054,354 1018,340 980,334!',
+      },
+      contours: [
+        { name: 'flipper pocket', shape: '320,346 380,354 424,386 366,382', height: -3, blur: 7 },
+      ],
+      markings: [
+        {
+          kind: 'patch',
+          name: 'dark back',
+          shape: '100,240! 240,280 480,280 760,290 960,330 1040,400! 1190,400! 1190,140! 400,140!',
+          color: '#363b45',
+          blur: 22,
+          opacity: 0.9,
+        },
+        {
+          kind: 'patch',
+          name: 'pale underside',
+          shape: '100,350! 260,356 480,386 760,378! 600,460! 160,420!',
+          color: '#a4a39f',
+          blur: 18,
+          opacity: 0.7,
+        },
+        {
+          kind: 'mottling',
+          name: 'ochre diatom film',
+          region: '200,270 420,230 600,260 480,340 240,340',
+          color: '#97794e',
+          size: 60,
+          coverage: 0.4,
+          softness: 0.9,
+          feather: 24,
+          opacity: 0.28,
+        },
+        {
+          kind: 'scars',
+          name: 'tusk scars',
+          region: '260,256 480,220 720,240 700,320 460,330 280,310',
+          count: 26,
+          length: [50, 150],
+          color: '#dfe0dd',
+          width: 1.7,
+          spread: 28,
+          opacity: 0.65,
+        },
+        {
+          kind: 'spots',
+          name: 'shark bite scars',
+          region: '270,290 560,256 940,300 800,370 520,404 300,376',
+          count: 70,
+          radius: [2, 4.2],
+          color: '#d3d4d0',
+          opacity: 0.62,
+          blur: 0.7,
+          elongation: 1.7,
+        },
+        {
+          kind: 'patch',
+          name: 'dark eye patch',
+          shape: createEllipse([226, 309], 18, 12),
+          color: '#23272e',
+          blur: 4,
+          opacity: 0.8,
+        },
+        { kind: 'groove', name: 'blowhole', line: '218,262 228,260 238,253', width: 2.5 },
+        { kind: 'eye', name: 'eye', center: [226, 309], radius: 6 },
+      ],
+    },
+    {
+      name: 'stalked barnacles',
+      outline: [
+        '124,252! 134,240 152,238!3 140,246',
+        '128,256! 144,247 162,250!3 146,254',
+        '134,261! 150,256 165,262!3 150,262',
+      ],
+      color: '#6b5158',
+    },
+    {
+      name: 'tusk',
+      outline: '124,284! 122,264 122,246!4 140,258 154,284!',
+      color: '#f1ead6',
+      roundness: 0.6,
+    },
+    {
+      name: 'arched lower jaw',
+      outline:
+        '35,328!7 70,323 96,313 113,288 136,271 164,276 186,299 208,319 250,340! 240,379! 150,359 80,344',
+      color: '#8e8e8d',
+      roundness: 0.6,
+      rootFade: { opaque: [176, 330], transparent: [232, 346] },
+      markings: [
+        {
+          kind: 'patch',
+          name: 'dark jaw crest',
+          shape: '90,300 130,250 190,280 200,316 146,296',
+          color: '#5d5e62',
+          blur: 9,
+          opacity: 0.7,
+        },
+        {
+          kind: 'groove',
+          name: 'mouth',
+          line: '38,327 70,323 96,313 113,288 136,271 164,276 186,299 208,319',
+          width: 3,
+          taper: 'end',
+        },
+        { kind: 'groove', name: 'throat groove', line: '124,346 164,352 204,366', width: 2 },
+      ],
+    },
+    {
+      name: 'near flipper',
+      outline:
+        'M302 344C306 388 346 424 394 432C404 433 405 428 401 421C390 400 376 384 362 374C352 366 344 356 340 340Z',
+      color: '#42454c',
+      roundness: 0.4,
+      rootFade: { opaque: [331, 380], transparent: [316, 350] },
+    },
+  ],
+};

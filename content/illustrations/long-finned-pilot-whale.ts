@@ -1,0 +1,88 @@
+import type { Drawing } from '../../scripts/illustrations/types';
+
+export const drawing: Drawing = {
+  description:
+    'A black whale with a round, bulbous forehead, a low, broad, swept-back dorsal fin set far forward, a pale anchor on the throat and very long, sickle-shaped flippers bent at an elbow.',
+  parts: [
+    {
+      name: 'far fluke',
+      outline: '1012,292! 1044,264 1090,246 1146,244!3 1124,262 1113,287 1094,302!',
+      color: '#27303b',
+      roundness: 0.35,
+      isFar: true,
+    },
+    {
+      name: 'far flipper',
+      outline: '196,350! 198,410 218,456 266,490 330,508!4 272,466 244,420 240,350!',
+      color: '#222a34',
+      roundness: 0.35,
+      isFar: true,
+    },
+    {
+      name: 'body',
+      outline:
+        '36,274 52,230 104,202 190,191 310,186 440,188 580,200 720,217 850,236 950,259 1030,283 1098,300! 1036,315 960,337 860,360 730,374 580,390 420,398 280,390 170,368 90,344 45,322!9 47,311!6 39,295',
+      color: '#191f27',
+      fins: {
+        dorsalFin:
+          'M250 190C320 186 350 168 390 146C430 122 480 108 520 118C544 124 560 140 556 148C552 154 536 148 524 156C510 166 514 184 534 192C554 199 580 202 620 208L430 240Z',
+        nearFluke:
+          '1000,280! 1050,290 1098,300 1125,316 1141,342 1164,368!3 1104,361 1056,340 1024,324 990,320!',
+      },
+      contours: [
+        { name: 'melon', shape: '46,274 80,222 146,220 160,270 100,300', height: 9, blur: 11 },
+        {
+          name: 'tail muscle',
+          shape: '560,240 800,262 1020,296! 800,318 570,310',
+          height: 8,
+          blur: 18,
+        },
+      ],
+      markings: [
+        {
+          kind: 'patch',
+          name: 'pale saddle',
+          shape: '520,186! 600,196 700,216! 640,240 570,246 506,228! 528,212',
+          color: '#aab5bf',
+          blur: 6,
+          opacity: 0.72,
+        },
+        {
+          kind: 'stroke',
+          name: 'pale eye streak',
+          line: '170,270 210,244 262,226 326,218',
+          color: '#c2ccd4',
+          width: 14,
+          blur: 4.5,
+          opacity: 0.65,
+        },
+        {
+          kind: 'patch',
+          name: 'white throat anchor and belly stripe',
+          shape:
+            'M100 352C112 336 140 328 168 332C196 336 204 356 240 368C320 388 460 388 560 380C620 372 660 360 700 364C720 366 730 372 740 378L600 420L120 400Z',
+          color: '#d7dfe5',
+          blur: 2.5,
+          opacity: 0.92,
+        },
+        {
+          kind: 'groove',
+          name: 'mouth',
+          line: '46,316 80,316 114,308 140,296',
+          width: 2.8,
+          taper: 'end',
+        },
+        { kind: 'groove', name: 'blowhole', line: '150,197 160,198 171,194', width: 2.6 },
+        { kind: 'eye', name: 'eye', center: [156, 284], radius: 6 },
+      ],
+    },
+    {
+      name: 'near flipper',
+      outline:
+        'M206 326C210 370 226 424 262 456C300 488 400 508 488 506C494 505 494 501 488 499C420 482 340 456 308 424C286 400 276 360 264 322Z',
+      color: '#1d242d',
+      roundness: 0.4,
+      rootFade: { opaque: [240, 356], transparent: [234, 330] },
+    },
+  ],
+};
