@@ -21,7 +21,7 @@ const rulesProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/tests/{domain,store,content,tooling}/**/*.test.ts'],
   transform: {
-    '\\.[jt]sx?$': 'babel-jest',
+    '\\.m?[jt]sx?$': 'babel-jest',
     '\\.(png|webp)$': 'jest-expo/src/preset/assetFileTransformer.js',
   },
   // These packages are published as ES modules only.
