@@ -21,10 +21,10 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '41,328!9 52,314!5 43,290 58,256 100,237 156,235 204,230 280,212 390,192 510,187 630,201 750,232 860,270 960,297 1034,311 1092,323! 1034,339 960,354 860,378 740,414 600,440 460,445 330,426 230,392 170,370 100,358 58,344',
-      color: '#e6eaeb',
+        '38,329!10 54,313!6 45,288 62,254 104,236 158,234 204,228 280,212 390,192 510,187 630,201 750,232 860,270 960,297 1034,311 1092,323! 1034,339 960,354 860,378 740,414 600,440 460,445 330,426 230,392 170,370 100,358 58,344',
+      color: '#dbe0e2',
       fins: {
-        dorsalRidge: 'M400 194C470 186 520 180 570 183C630 187 680 210 760 238L580 240Z',
+        dorsalRidge: 'M400 194C460 186 510 181 560 184C620 188 690 210 770 241L580 240Z',
         nearFluke:
           '985,306! 1044,314 1092,323! 1128,336 1152,366 1156,404!7 1096,396 1046,372 1010,352 975,346!',
       },
@@ -50,18 +50,27 @@ export const drawing: Drawing = {
           kind: 'patch',
           name: 'ivory flank',
           shape: '260,300 500,260 800,300 760,390 480,420',
-          color: '#e4e1d7',
+          color: '#dfddd4',
           blur: 30,
           opacity: 0.4,
         },
         {
           kind: 'stroke',
           name: 'dusky ridge',
-          line: '490,185 570,181 630,192 680,212',
-          color: '#9aa4ac',
-          width: 7,
+          line: '470,188 560,186 630,197 700,218',
+          color: '#7f8b96',
+          width: 10,
           blur: 2.5,
           opacity: 0.6,
+        },
+        {
+          kind: 'groove',
+          name: 'ridge base',
+          line: '470,200 560,200 640,212 700,228',
+          width: 4,
+          color: '#b5bec5',
+          blur: 2.5,
+          opacity: 0.45,
         },
         {
           kind: 'stroke',
@@ -92,7 +101,7 @@ export const drawing: Drawing = {
         {
           kind: 'groove',
           name: 'mouth',
-          line: '43,329 76,332 110,328 134,320',
+          line: '41,330 76,331 110,328 134,322',
           width: 2.6,
           taper: 'end',
           color: '#56616c',
@@ -104,14 +113,14 @@ export const drawing: Drawing = {
           width: 2.6,
           color: '#77838e',
         },
-        { kind: 'eye', name: 'eye', center: [156, 307], radius: 5.5 },
+        { kind: 'eye', name: 'eye', center: [156, 307], radius: 4.8 },
       ],
     },
     {
       name: 'near flipper',
       outline:
         'M262 344C254 410 290 476 350 488C372 492 392 488 398 478C402 470 390 462 382 446C366 412 334 392 320 340Z',
-      color: '#e6eaeb',
+      color: '#dbe0e2',
       roundness: 0.4,
       rootFade: { opaque: [300, 394], transparent: [288, 352] },
       markings: [

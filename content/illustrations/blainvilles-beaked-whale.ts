@@ -3,11 +3,11 @@ import type { Drawing } from '../../scripts/illustrations/types';
 
 export const drawing: Drawing = {
   description:
-    'A grey-brown beaked whale with a flat forehead and a steeply arched lower jaw, topped by a barnacle-tufted tusk that rises above the head. Pale oval spots and long scars cover its body.',
+    'A grey-brown beaked whale with a flat forehead and a steeply arched lower jaw, topped by a tusk that rises above the head. Pale oval spots and long scars cover its body.',
   parts: [
     {
       name: 'far fluke',
-      outline: '1008,306! 1038,279 1078,260 1122,253!3 1113,282 1118,316!',
+      outline: '1006,306! 1040,281 1086,268 1138,263!3 1120,279 1112,298 1118,324!',
       color: '#4b4e55',
       roundness: 0.35,
       isFar: true,
@@ -15,13 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '36,326!8 66,314 120,298 170,278 230,254 320,228 440,210 570,207 700,220 830,249 950,280 1040,300 1117,314! 1040,330 960,348 850,375 720,404 580,420 450,419 330,402 230,378 150,358 80,343',
+        '37,326 44,316 72,307 120,296 170,279 230,255 320,228 440,210 570,207 700,220 830,249 950,280 1040,300 1104,314! 1040,330 960,348 850,375 720,404 580,420 450,419 330,402 230,378 150,360 80,346 46,337',
       color: '#5a5b60',
       fins: {
         dorsalFin:
           'M640 215C700 220 722 210 748 194C766 182 784 174 798 172C804 172 805 176 802 181C793 198 792 216 802 230C810 241 832 250 870 263L740 266Z',
         nearFluke:
-          '990,294! 1056,303 1117,313! 1134,347 1163,382!3 1104,375 1054,354 1018,340 980,334!',
+          '990,294! 1056,303 1104,312 1126,327 1141,350 1163,377!3 1104,370 1054,353 1016,341 975,338!',
       },
       contours: [
         { name: 'flipper pocket', shape: '320,346 380,354 424,386 366,382', height: -3, blur: 7 },
@@ -58,12 +58,23 @@ export const drawing: Drawing = {
           kind: 'scars',
           name: 'tusk scars',
           region: '260,256 480,220 720,240 700,320 460,330 280,310',
-          count: 26,
-          length: [50, 150],
+          count: 24,
+          length: [50, 130],
           color: '#dfe0dd',
           width: 1.7,
           spread: 28,
-          opacity: 0.65,
+          opacity: 0.55,
+        },
+        {
+          kind: 'scars',
+          name: 'tangled nape scars',
+          region: '250,256 400,218 620,214 600,262 400,272',
+          count: 44,
+          length: [24, 70],
+          color: '#dfe0dd',
+          width: 1.3,
+          spread: 36,
+          opacity: 0.45,
         },
         {
           kind: 'spots',
@@ -85,28 +96,29 @@ export const drawing: Drawing = {
           opacity: 0.8,
         },
         { kind: 'groove', name: 'blowhole', line: '218,262 228,260 238,253', width: 2.5 },
-        { kind: 'eye', name: 'eye', center: [226, 309], radius: 6 },
+        { kind: 'eye', name: 'eye', center: [226, 309], radius: 5.2 },
       ],
-    },
-    {
-      name: 'stalked barnacles',
-      outline: [
-        '124,252! 134,240 152,238!3 140,246',
-        '128,256! 144,247 162,250!3 146,254',
-        '134,261! 150,256 165,262!3 150,262',
-      ],
-      color: '#6b5158',
     },
     {
       name: 'tusk',
-      outline: '124,284! 122,264 122,246!4 140,258 154,284!',
-      color: '#f1ead6',
+      outline: '128,290! 126,270 126,253!4 144,264 158,290!',
+      color: '#e4dac2',
       roundness: 0.6,
+      markings: [
+        {
+          kind: 'patch',
+          name: 'stained base',
+          shape: '110,272! 170,268! 170,296! 110,296!',
+          color: '#8a6f55',
+          blur: 4,
+          opacity: 0.7,
+        },
+      ],
     },
     {
       name: 'arched lower jaw',
       outline:
-        '35,328!7 70,323 96,313 113,288 136,271 164,276 186,299 208,319 250,340! 240,379! 150,359 80,344',
+        '35,329 42,324 72,322 98,314 116,292 140,277 168,282 190,303 210,320 250,340! 240,380! 150,361 80,347 44,338',
       color: '#8e8e8d',
       roundness: 0.6,
       rootFade: { opaque: [176, 330], transparent: [232, 346] },
@@ -122,11 +134,17 @@ export const drawing: Drawing = {
         {
           kind: 'groove',
           name: 'mouth',
-          line: '38,327 70,323 96,313 113,288 136,271 164,276 186,299 208,319',
-          width: 3,
+          line: '40,325 72,323 98,315 117,293 140,278 167,283 189,304 210,321',
+          width: 4,
           taper: 'end',
         },
-        { kind: 'groove', name: 'throat groove', line: '124,346 164,352 204,366', width: 2 },
+        {
+          kind: 'groove',
+          name: 'throat groove',
+          line: '124,346 164,352 204,366',
+          width: 1.6,
+          opacity: 0.55,
+        },
       ],
     },
     {

@@ -45,7 +45,7 @@ export const drawing: Drawing = {
           shape:
             'M92 310C130 280 190 262 260 262C360 262 440 296 540 300C640 302 700 278 780 284C860 292 940 330 1000 420L1190 420L1190 60L80 60Z',
           color: '#48535f',
-          blur: 8,
+          blur: 13,
         },
         {
           kind: 'patch',
@@ -53,7 +53,7 @@ export const drawing: Drawing = {
           shape:
             'M20 340C80 344 140 340 186 334C230 346 280 366 360 372C480 380 600 374 700 376C760 378 800 384 830 390L700 470L20 440Z',
           color: '#eef0f1',
-          blur: 10,
+          blur: 14,
         },
         {
           kind: 'patch',
@@ -124,7 +124,7 @@ export const drawing: Drawing = {
           taper: 'end',
         },
         { kind: 'groove', name: 'blowhole', line: '200,236 210,235 220,229', width: 2.6 },
-        { kind: 'eye', name: 'eye', center: [196, 314], radius: 7 },
+        { kind: 'eye', name: 'eye', center: [196, 314], radius: 6 },
       ],
     },
     {

@@ -23,7 +23,7 @@ export const drawing: Drawing = {
       name: 'body',
       outline:
         '38,304 50,279 96,256 180,236 300,220 440,214 580,218 720,234 860,260 970,282 1040,296 1098,308! 1040,321 975,334 860,355 720,372 570,388 420,393 280,382 170,362 94,343 58,330!8 56,324! 44,318',
-      color: '#1a2028',
+      color: '#1e252e',
       fins: {
         dorsalFin:
           'M430 217C490 216 514 200 542 174C568 150 600 132 626 132C642 132 644 142 636 152C620 170 616 190 626 206C636 220 660 228 710 236L570 260Z',
@@ -45,8 +45,8 @@ export const drawing: Drawing = {
           name: 'grey chest blaze',
           shape: '150,356! 206,350 250,366 340,376 470,386! 400,410! 180,390!',
           color: '#77838f',
-          blur: 7,
-          opacity: 0.7,
+          blur: 8,
+          opacity: 0.8,
         },
         {
           kind: 'patch',
@@ -65,6 +65,15 @@ export const drawing: Drawing = {
           color: '#66727f',
           width: 1.2,
           opacity: 0.35,
+        },
+        {
+          kind: 'stroke',
+          name: 'lower lip',
+          line: '56,328 90,329 126,325 152,317',
+          color: '#56626f',
+          width: 5,
+          blur: 1.5,
+          opacity: 0.6,
         },
         {
           kind: 'groove',

@@ -8,14 +8,14 @@ export const drawing: Drawing = {
     {
       name: 'far fluke',
       outline: '1004,320! 1036,290 1082,272 1138,271!7 1121,289 1111,313 1090,329!',
-      color: '#dcb9bc',
+      color: '#f0cfd0',
       roundness: 0.35,
       isFar: true,
     },
     {
       name: 'far flipper',
       outline: '296,374! 300,416 324,450 360,466!16 354,420 346,374!',
-      color: '#dcb9bc',
+      color: '#f0cfd0',
       roundness: 0.35,
       isFar: true,
     },
@@ -23,10 +23,10 @@ export const drawing: Drawing = {
       name: 'body',
       outline:
         '37,335 44,328 80,322 130,312!16 152,286 194,259 270,233 370,213 490,203 620,211 740,234 850,263 950,294 1034,314 1094,328! 1034,343 960,358 860,380 730,401 590,417 460,421 340,409 244,385 166,360 100,350 46,343',
-      color: '#e4cdce',
+      color: '#dcc7c8',
       fins: {
         dorsalFin:
-          'M370 216C450 202 500 192 544 172C580 156 612 134 640 132C654 131 656 138 654 148C652 172 668 190 700 206C740 226 790 244 840 264L590 260Z',
+          'M370 216C450 202 500 192 544 172C580 158 616 142 646 141C658 141 659 147 656 155C652 176 668 192 700 207C740 226 790 244 840 264L590 260Z',
         nearFluke:
           '990,308! 1044,318 1094,328 1124,343 1141,368 1161,395!8 1100,390 1050,369 1014,353 980,348!',
       },
@@ -52,7 +52,7 @@ export const drawing: Drawing = {
           kind: 'patch',
           name: 'pink flush',
           shape: '540,110! 680,110! 740,230 900,270 1190,300! 1190,420! 960,370 760,280 560,220',
-          color: '#dba9b0',
+          color: '#d0a3aa',
           blur: 26,
           opacity: 0.55,
         },
@@ -67,9 +67,9 @@ export const drawing: Drawing = {
         {
           kind: 'spots',
           name: 'back flecks',
-          region: '200,262 360,218 540,208 800,256 900,300 700,284 480,280 300,290',
-          count: 190,
-          radius: [0.9, 2.6],
+          region: '180,272! 360,212! 620,170! 800,250! 960,310! 700,290! 480,284! 260,296!',
+          count: 340,
+          radius: [0.7, 2.3],
           color: '#716d7c',
           opacity: 0.62,
         },
@@ -105,14 +105,14 @@ export const drawing: Drawing = {
           width: 2.4,
           color: '#7c5860',
         },
-        { kind: 'eye', name: 'eye', center: [231, 315], radius: 6.5 },
+        { kind: 'eye', name: 'eye', center: [231, 315], radius: 5.6 },
       ],
     },
     {
       name: 'near flipper',
       outline:
         'M308 342C310 400 354 454 410 464C430 467 434 456 426 444C412 422 402 402 390 388C380 376 366 364 358 338Z',
-      color: '#dfc0c3',
+      color: '#d8bfc1',
       roundness: 0.4,
       rootFade: { opaque: [346, 384], transparent: [330, 348] },
     },

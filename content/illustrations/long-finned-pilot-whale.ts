@@ -13,7 +13,7 @@ export const drawing: Drawing = {
     },
     {
       name: 'far flipper',
-      outline: '196,350! 198,410 218,456 266,490 330,508!4 272,466 244,420 240,350!',
+      outline: '196,350! 198,410 216,452 258,484 316,502!4 268,462 244,420 240,350!',
       color: '#222a34',
       roundness: 0.35,
       isFar: true,
@@ -42,10 +42,11 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'pale saddle',
-          shape: '520,186! 600,196 700,216! 640,240 570,246 506,228! 528,212',
+          shape:
+            'M530 190L730 214C680 222 640 244 580 244C550 244 520 238 496 228C524 226 536 212 530 190Z',
           color: '#aab5bf',
-          blur: 6,
-          opacity: 0.72,
+          blur: 7,
+          opacity: 0.62,
         },
         {
           kind: 'stroke',
@@ -62,8 +63,17 @@ export const drawing: Drawing = {
           shape:
             'M100 352C112 336 140 328 168 332C196 336 204 356 240 368C320 388 460 388 560 380C620 372 660 360 700 364C720 366 730 372 740 378L600 420L120 400Z',
           color: '#d7dfe5',
-          blur: 2.5,
-          opacity: 0.92,
+          blur: 3.5,
+          opacity: 0.88,
+        },
+        {
+          kind: 'stroke',
+          name: 'lower lip',
+          line: '46,320 80,320 114,312 140,299',
+          color: '#56626f',
+          width: 5,
+          blur: 1.5,
+          opacity: 0.55,
         },
         {
           kind: 'groove',
@@ -79,10 +89,10 @@ export const drawing: Drawing = {
     {
       name: 'near flipper',
       outline:
-        'M206 326C210 370 226 424 262 456C300 488 400 508 488 506C494 505 494 501 488 499C420 482 340 456 308 424C286 400 276 360 264 322Z',
-      color: '#1d242d',
+        'M206 326C210 366 222 418 252 446C286 476 384 494 466 490C472 489 472 485 466 483C404 470 332 448 302 418C282 396 276 360 262 322Z',
+      color: '#222a34',
       roundness: 0.4,
-      rootFade: { opaque: [240, 356], transparent: [234, 330] },
+      rootFade: { opaque: [242, 364], transparent: [234, 332] },
     },
   ],
 };

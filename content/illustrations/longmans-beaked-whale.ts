@@ -7,7 +7,7 @@ export const drawing: Drawing = {
   parts: [
     {
       name: 'far fluke',
-      outline: '1008,308! 1038,281 1078,263 1122,255!3 1114,284 1119,317!',
+      outline: '1006,307! 1040,282 1086,269 1138,264!3 1120,280 1112,299 1118,325!',
       color: '#54504d',
       roundness: 0.35,
       isFar: true,
@@ -15,13 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '36,332!8 62,321 108,309!10 122,280 156,251 214,236 310,223 430,214 560,213 690,225 820,251 946,282 1040,302 1118,315! 1040,330 960,346 850,369 720,394 580,409 440,411 320,400 220,378 140,354 70,343',
+        '37,333 44,325 70,318 108,308!10 122,280 156,251 214,236 310,223 430,214 560,213 690,225 820,251 946,282 1040,302 1104,315! 1040,330 960,346 850,369 720,394 580,409 440,411 320,400 220,378 140,355 80,346 44,340',
       color: '#84796e',
       fins: {
         dorsalFin:
           'M600 217C664 220 690 204 718 180C744 156 774 140 802 140C810 140 810 144 805 150C786 174 778 202 788 222C796 239 820 251 866 265L720 268Z',
         nearFluke:
-          '990,296! 1056,305 1118,314! 1135,348 1163,383!3 1104,376 1054,355 1018,340 980,333!',
+          '990,295! 1056,304 1104,313 1126,328 1141,351 1163,378!3 1104,371 1054,354 1016,342 975,339!',
       },
       contours: [
         { name: 'melon', shape: '122,302 146,266 196,256 204,294 160,312', height: 8, blur: 9 },
@@ -32,8 +32,8 @@ export const drawing: Drawing = {
           name: 'dark back',
           shape:
             '220,180! 240,264 420,268 600,282 820,296 960,330 1030,400! 1190,400! 1190,100! 500,100!',
-          color: '#4d4742',
-          blur: 14,
+          color: '#51463d',
+          blur: 18,
         },
         {
           kind: 'patch',
@@ -47,7 +47,7 @@ export const drawing: Drawing = {
           kind: 'patch',
           name: 'pale melon and throat',
           shape:
-            '90,300! 120,230! 208,220! 206,270 196,312 230,352 270,410! 20,380! 20,334! 110,330',
+            'M20 300L120 220L214 220C220 260 200 290 208 320C230 340 280 350 330 380L330 430L20 400Z',
           color: '#d9d0c0',
           blur: 7,
         },
@@ -62,7 +62,7 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'dark upper beak',
-          shape: '26,332! 60,312 108,304! 136,320 178,328! 110,331',
+          shape: '20,333! 20,312! 104,302! 136,319 178,328! 110,331',
           color: '#3d3834',
           blur: 2,
         },
@@ -71,18 +71,18 @@ export const drawing: Drawing = {
           name: 'pale ear spot',
           shape: createEllipse([250, 305], 8, 5),
           color: '#cfc7b9',
-          blur: 3.5,
-          opacity: 0.55,
+          blur: 4.5,
+          opacity: 0.35,
         },
         {
           kind: 'spots',
           name: 'shark bite scars',
           region: '400,262 640,256 920,300 800,356 480,340',
-          count: 20,
-          radius: [2, 3.8],
+          count: 30,
+          radius: [1.6, 3.2],
           color: '#e6e0d5',
-          opacity: 0.65,
-          blur: 0.5,
+          opacity: 0.5,
+          blur: 0.7,
         },
         {
           kind: 'groove',
@@ -95,11 +95,12 @@ export const drawing: Drawing = {
           kind: 'groove',
           name: 'throat groove',
           line: '138,347 178,356 216,371',
-          width: 1.8,
+          width: 1.6,
+          opacity: 0.55,
           color: '#82786c',
         },
         { kind: 'groove', name: 'blowhole', line: '208,240 218,240 228,235', width: 2.5 },
-        { kind: 'eye', name: 'eye', center: [216, 312], radius: 6 },
+        { kind: 'eye', name: 'eye', center: [216, 312], radius: 5.2 },
       ],
     },
     {

@@ -45,7 +45,7 @@ export const drawing: Drawing = {
           shape:
             'M120 236C200 244 300 236 380 256C460 276 510 338 570 338C630 338 670 280 760 268C820 262 900 282 960 296L960 60L120 60Z',
           color: '#191f27',
-          blur: 4,
+          blur: 6,
         },
         {
           kind: 'patch',

@@ -75,6 +75,15 @@ export const drawing: Drawing = {
           blur: 0.7,
         },
         {
+          kind: 'stroke',
+          name: 'lower lip',
+          line: '54,339 86,337 120,327 146,312',
+          color: '#5d6067',
+          width: 5,
+          blur: 1.5,
+          opacity: 0.55,
+        },
+        {
           kind: 'groove',
           name: 'mouth',
           line: '54,335 86,333 120,323 146,309',

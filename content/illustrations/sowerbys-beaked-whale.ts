@@ -7,7 +7,7 @@ export const drawing: Drawing = {
   parts: [
     {
       name: 'far fluke',
-      outline: '1010,304! 1040,279 1080,262 1122,255!3 1114,282 1118,313!',
+      outline: '1006,303! 1040,278 1086,269 1140,264!3 1120,280 1112,295 1118,321!',
       color: '#434d59',
       roundness: 0.35,
       isFar: true,
@@ -15,13 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '35,324!6 70,316 130,305 160,289 192,267 232,257 270,251 350,233 460,221 580,219 700,229 830,253 950,281 1040,299 1117,311! 1040,325 960,340 850,362 720,387 580,401 450,400 340,387 250,366 170,345 100,335 56,331',
-      color: '#727e8b',
+        '36,325 42,319 76,314 130,305 160,290 186,266 222,255 268,252 350,233 460,221 580,219 700,229 830,253 950,281 1040,299 1104,311! 1040,325 960,340 850,362 720,387 580,401 450,400 340,387 250,366 170,345 100,336 44,330',
+      color: '#626d79',
       fins: {
         dorsalFin:
           'M646 225C704 230 728 220 752 205C770 193 788 186 804 186C810 186 810 190 806 194C794 208 792 224 800 236C808 247 830 254 866 264L744 268Z',
         nearFluke:
-          '990,293! 1056,301 1117,310! 1134,342 1163,376!3 1106,369 1056,349 1020,335 980,328!',
+          '990,291! 1056,300 1104,309 1126,324 1141,345 1163,370!3 1104,363 1054,348 1016,338 975,335!',
       },
       contours: [
         { name: 'forehead bulge', shape: '170,294 200,270 240,268 232,296', height: 6, blur: 8 },
@@ -33,8 +33,8 @@ export const drawing: Drawing = {
           name: 'slate back',
           shape:
             '10,322! 140,320 250,296 460,290 760,296 950,320 1030,400! 1190,400! 1190,140! 10,140!',
-          color: '#3a4552',
-          blur: 14,
+          color: '#323b47',
+          blur: 16,
         },
         {
           kind: 'patch',
@@ -48,20 +48,20 @@ export const drawing: Drawing = {
           kind: 'scars',
           name: 'single tusk scars',
           region: '300,266 520,236 800,266 780,330 500,346 310,326',
-          count: 14,
-          length: [60, 150],
+          count: 20,
+          length: [40, 100],
           color: '#d6dce1',
-          width: 1.4,
+          width: 1.3,
           spread: 24,
-          opacity: 0.6,
+          opacity: 0.45,
         },
         {
           kind: 'patch',
           name: 'dark eye patch',
-          shape: createEllipse([238, 309], 18, 11),
+          shape: createEllipse([240, 309], 20, 11),
           color: '#222a33',
-          blur: 4,
-          opacity: 0.85,
+          blur: 6,
+          opacity: 0.75,
         },
         {
           kind: 'groove',
@@ -74,11 +74,12 @@ export const drawing: Drawing = {
           kind: 'groove',
           name: 'throat groove',
           line: '164,338 204,345 244,359',
-          width: 1.8,
+          width: 1.6,
+          opacity: 0.55,
           color: '#56616c',
         },
         { kind: 'groove', name: 'blowhole', line: '244,258 253,258 263,254', width: 2.4 },
-        { kind: 'eye', name: 'eye', center: [238, 309], radius: 6 },
+        { kind: 'eye', name: 'eye', center: [238, 309], radius: 5.2 },
       ],
     },
     {
