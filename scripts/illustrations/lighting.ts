@@ -4,8 +4,8 @@ import type { SurfaceSample } from './surface';
 type Channel = 0 | 1 | 2;
 
 /** Light colours in linear RGB. */
-const SUN = [0.92, 0.89, 0.83] as const;
-const AMBIENT = [0.27, 0.315, 0.37] as const;
+const SUN = [0.82, 0.8, 0.75] as const;
+const AMBIENT = [0.37, 0.405, 0.45] as const;
 const SHEEN = [0.56, 0.8, 1] as const;
 const BOUNCE = [0.1, 0.46, 0.9] as const;
 const WATER_TRANSMISSION = [0.36, 0.47, 0.58] as const;
@@ -73,7 +73,7 @@ export function computeIllumination(sample: SurfaceSample, x: number, y: number)
   const rim = Math.exp(-edgeDistance / 1.7);
 
   const sunlight = Math.max(0, (sunCosine + 0.3) / 1.3) ** 1.5;
-  const gloss = 0.038 * highlightCosine ** 4 + 0.085 * highlightCosine ** 40;
+  const gloss = 0.038 * highlightCosine ** 4 + 0.11 * highlightCosine ** 48;
   const fresnel = 0.3 * (1 - normalZ) ** 3 * upward;
   const reflection = gloss * (1 + 0.5 * skin) + fresnel + 0.045 * caustics;
   return {

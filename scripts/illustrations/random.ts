@@ -27,7 +27,7 @@ export function scatterPoints(region: Path, count: number, random: Random): Poin
   const { left, top, width, height } = measureBox(polygon);
   const points: Point[] = [];
   for (let attempt = 0; points.length < count; attempt++) {
-    if (attempt > count * MAXIMUM_ATTEMPTS_PER_POINT) {
+    if (width * height < 1 || attempt > count * MAXIMUM_ATTEMPTS_PER_POINT) {
       throw new Error(`region encloses too little area for ${count} points: "${region}"`);
     }
     const point: Point = [random([left, left + width]), random([top, top + height])];

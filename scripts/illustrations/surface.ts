@@ -94,7 +94,7 @@ export async function buildSurface(part: Part, reliefMarkup: string, tile: Box):
   const inflated = part.fins ? inflateWithFins(coverage, trunkCoverage) : solvePoisson(coverage);
   const potential = blurField(inflated, 1);
   const relief = await buildRelief(part, details, tile);
-  const occlusion = createField(tile, (index) => smoothStep(0.5, 0.25, readValue(details, index)));
+  const occlusion = createField(tile, (index) => smoothStep(0.45, 0.2, readValue(details, index)));
   return { coverage, potential, relief, occlusion, roundness: part.roundness ?? DEFAULT_ROUNDNESS };
 }
 

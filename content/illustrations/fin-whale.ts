@@ -1,0 +1,225 @@
+import type { Drawing } from '../../scripts/illustrations/types';
+
+export const drawing: Drawing = {
+  description:
+    'A long, sleek whale, dark grey above and white below, with a pointed head, pale chevrons behind the blowholes and a backswept dorsal fin set far back.',
+  parts: [
+    {
+      name: 'far fluke',
+      outline: '1022,304! 1058,282 1102,268 1148,268!3 1128,281 1116,299 1098,311!',
+      color: '#4d545e',
+      roundness: 0.35,
+      isFar: true,
+    },
+    {
+      name: 'far flipper',
+      outline: '338,350! 356,384 396,410!6 384,380 372,350!',
+      color: '#dfe7ec',
+      roundness: 0.4,
+      isFar: true,
+    },
+    {
+      name: 'body',
+      outline:
+        '34,296!14 110,276 180,262 210,256 228,250!12 254,251 340,242 470,237 620,241 760,252 880,265 970,280 1042,299 1102,310! 1044,319 980,330 890,339 780,349 640,364 490,375 350,375 220,362 120,338 64,314',
+      color: '#40464f',
+      fins: {
+        dorsalFin: '750,255! 800,252 840,240 880,231!4 866,245 866,260 892,271! 830,285!',
+        nearFluke:
+          '1000,294! 1050,301 1102,310 1126,322 1142,343 1164,362!3 1116,356 1070,340 1038,323 1000,316!',
+      },
+      contours: [
+        {
+          name: 'lower lip',
+          shape: '46,301! 130,293 220,291 262,308 220,317 130,314',
+          height: 5,
+          blur: 5,
+        },
+        {
+          name: 'back muscle',
+          shape: '360,266! 700,268 1030,304! 700,302 460,298',
+          height: 6,
+          blur: 12,
+        },
+      ],
+      markings: [
+        {
+          kind: 'patch',
+          name: 'grey flank',
+          shape: '330,320! 480,304 620,306 800,314 1020,316! 800,380! 330,380!',
+          color: '#7e8791',
+          blur: 12,
+          opacity: 0.7,
+        },
+        {
+          kind: 'patch',
+          name: 'white underside',
+          shape:
+            '80,326! 180,334 270,342 340,338 420,320 520,322 640,326 780,328 920,328 1030,322! 900,380! 200,400!',
+          color: '#f0f3f4',
+          blur: 4,
+        },
+        {
+          kind: 'stroke',
+          name: 'pale chevrons',
+          line: ['284,242 336,252 392,268 410,288 380,316', '350,238 410,248 462,268 490,300'],
+          width: 15,
+          color: '#b0bbc4',
+          blur: 5,
+          opacity: 0.55,
+        },
+        {
+          kind: 'stroke',
+          name: 'ear stripe',
+          line: '288,296 314,280 348,272',
+          width: 5,
+          color: '#a5b0b9',
+          blur: 2.5,
+          opacity: 0.4,
+        },
+        {
+          kind: 'pleats',
+          name: 'throat pleats',
+          firstLine: '54,306 160,317 290,324 450,330 650,338',
+          lastLine: '66,315 210,359 350,373 490,373 660,360',
+          count: 12,
+          width: 1.3,
+          color: '#262e38',
+        },
+        {
+          kind: 'stroke',
+          name: 'white fluke edge',
+          line: '1036,323 1070,341 1116,357 1162,363',
+          width: 6,
+          color: '#e6edf1',
+          blur: 1.2,
+        },
+        { kind: 'ridge', name: 'rostral ridge', line: '70,289 140,274 222,259', width: 3.5 },
+        {
+          kind: 'groove',
+          name: 'mouth',
+          line: '40,296 110,287 190,281 234,287 260,300 284,306',
+          width: 2.8,
+          taper: 'end',
+        },
+        { kind: 'groove', name: 'blowhole', line: '230,254 241,255 252,254', width: 2.2 },
+        { kind: 'eye', name: 'eye', center: [269, 292], radius: 4.4 },
+      ],
+    },
+    {
+      name: 'near flipper',
+      outline: '336,314! 354,350 398,383 460,398!9 426,368 398,341 374,312!',
+      color: '#40464f',
+      roundness: 0.4,
+      rootFade: { transparent: [356, 316], opaque: [368, 334] },
+      markings: [
+        {
+          kind: 'stroke',
+          name: 'white leading edge',
+          line: '352,344 398,381 460,399',
+          width: 6,
+          color: '#eef3f6',
+          blur: 1,
+        },
+      ],
+    },
+  ],
+  secondView: {
+    caption: 'Right side: the lower jaw is white',
+    parts: [
+      {
+        name: 'body',
+        outline:
+          '1170,282!30 1000,232 840,198 770,186 730,172!26 670,174 480,152 250,142 10,146! 10,462! 250,472 480,468 740,440 960,386 1100,326',
+        color: '#40464f',
+        rootFade: { transparent: [50, 300], opaque: [300, 300] },
+        contours: [
+          {
+            name: 'lower lip',
+            shape: '1140,296! 950,272 740,268 640,306 740,330 950,322',
+            height: 11,
+            blur: 11,
+          },
+        ],
+        markings: [
+          {
+            kind: 'patch',
+            name: 'pale blaze',
+            shape: '900,246! 760,206 620,178 500,172! 560,214 640,246 740,250',
+            color: '#c3ccd3',
+            blur: 12,
+            opacity: 0.8,
+          },
+          {
+            kind: 'stroke',
+            name: 'pale chevrons',
+            line: ['540,152 430,180 330,216 300,262 370,316', '390,142 280,170 190,214 140,286'],
+            width: 32,
+            color: '#b9c3cb',
+            blur: 11,
+            opacity: 0.65,
+          },
+          {
+            kind: 'stroke',
+            name: 'dark eye stripe',
+            line: '640,272 560,228 450,194',
+            width: 20,
+            color: '#2b3038',
+            blur: 5,
+          },
+          {
+            kind: 'patch',
+            name: 'white underside',
+            shape: '720,280! 610,306 540,332 440,348 250,340 0,352! 0,500! 800,500!',
+            color: '#f0f3f4',
+            blur: 8,
+          },
+          {
+            kind: 'patch',
+            name: 'white right jaw',
+            shape: '1190,286! 1000,260 820,246 716,259 654,290 604,304! 600,500! 1190,500!',
+            color: '#f0f3f4',
+            blur: 1.5,
+            fade: { opaque: [660, 300], transparent: [596, 300] },
+          },
+          {
+            kind: 'pleats',
+            name: 'throat pleats',
+            firstLine: '1124,308 880,332 590,350 300,362 20,370',
+            lastLine: '1098,326 780,432 480,464 250,468 20,458',
+            count: 13,
+            width: 2.6,
+            color: '#39444f',
+          },
+          { kind: 'ridge', name: 'rostral ridge', line: '1090,265 930,226 744,190', width: 7 },
+          {
+            kind: 'groove',
+            name: 'mouth',
+            line: '1158,283 1000,260 820,246 716,259 654,290 600,304',
+            width: 5,
+            taper: 'end',
+          },
+          { kind: 'groove', name: 'blowhole', line: '726,181 700,184 676,181', width: 4.5 },
+          { kind: 'eye', name: 'eye', center: [632, 271], radius: 9 },
+        ],
+      },
+      {
+        name: 'near flipper',
+        outline: '484,322! 434,400 338,474 200,516!18 286,446 346,378 384,316!',
+        color: '#40464f',
+        roundness: 0.4,
+        rootFade: { transparent: [434, 320], opaque: [428, 352] },
+        markings: [
+          {
+            kind: 'stroke',
+            name: 'white leading edge',
+            line: '444,390 338,476 196,518',
+            width: 13,
+            color: '#eef3f6',
+            blur: 2,
+          },
+        ],
+      },
+    ],
+  },
+};
