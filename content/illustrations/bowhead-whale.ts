@@ -48,7 +48,7 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'white chin',
-          shape: '30,328! 68,298 106,272! 126,306 156,340 176,380 214,440! 30,420!',
+          shape: '30,330! 68,300 106,273! 126,306 156,340 176,380 214,440! 30,420!',
           color: '#f0f2ee',
           roughness: 9,
           grain: 24,
@@ -82,7 +82,7 @@ export const drawing: Drawing = {
           kind: 'baleen',
           name: 'baleen',
           gumLine: '66,292 128,243 206,203 282,190 340,224',
-          fringeLine: '66,294 130,253 208,218 280,207 340,228',
+          fringeLine: '66,299 130,255 208,218 280,207 340,228',
           count: 70,
           color: '#4b4a47',
         },

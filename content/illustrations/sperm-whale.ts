@@ -74,7 +74,7 @@ export const drawing: Drawing = {
         {
           name: 'hollow below the case',
           shape: '70,282! 180,272 330,280! 190,292',
-          height: -7,
+          height: -4,
           blur: 8,
         },
         {
