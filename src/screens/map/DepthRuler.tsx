@@ -1,0 +1,159 @@
+import { useMemo } from 'react';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { LiveText } from '@/components/LiveText';
+import {
+  type Camera,
+  centerCameraOnDepth,
+  getCenterDepthM,
+  getMapScale,
+  panCamera,
+  zoomCamera,
+} from '@/domain/camera';
+import { MAX_DEPTH_M } from '@/domain/depth';
+import { getRulerReading } from '@/domain/rulerReading';
+import { useWorkletValue } from '@/hooks/useWorkletValue';
+import { applyAlpha, colors, durationsMs } from '@/theme';
+
+import { OVERVIEW_PADDING, OVERVIEW_WIDTH, RulerOverview } from './RulerOverview';
+import { type MapCamera, readCamera } from './useMapCamera';
+
+export const RULER_WIDTH = 64;
+
+const READOUT_HEIGHT = 42;
+const BOTTOM_PADDING = 12;
+const MIN_THUMB_HEIGHT = 10;
+
+/** The fraction of the viewport that one accessibility step scrolls; the overlap skips no star. */
+const STEP_FRACTION = 0.7;
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: 'Dive deeper' },
+  { name: 'decrement', label: 'Rise' },
+  { name: 'zoomIn', label: 'Zoom in' },
+  { name: 'zoomOut', label: 'Zoom out' },
+];
+
+interface DepthRulerProps {
+  camera: MapCamera;
+  idleCamera: Camera;
+  familyIds: readonly string[];
+}
+
+function Readout({ camera }: { camera: MapCamera }) {
+  const { viewport, values } = camera;
+  const depthText = useDerivedValue(() => getRulerReading(readCamera(values), viewport).depthText);
+  const zoneLabel = useWorkletValue(() => {
+    'worklet';
+    return getRulerReading(readCamera(values), viewport).zoneLabel;
+  }, 'Sunlit');
+  return (
+    <View style={styles.readout}>
+      <LiveText
+        testID="ruler-depth"
+        text={depthText}
+        variant="diagramFigure"
+        style={styles.depth}
+      />
+      <AppText testID="ruler-zone" variant="diagramCapitals" color="accent">
+        {zoneLabel}
+      </AppText>
+    </View>
+  );
+}
+
+export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
+  const { viewport, values, setCamera, stopCamera, notifyIdle, animateCameraTo } = camera;
+  const overviewHeight = viewport.height - READOUT_HEIGHT;
+  const scaleY = (overviewHeight - OVERVIEW_PADDING - BOTTOM_PADDING) / viewport.maxMapY;
+
+  const gesture = useMemo(() => {
+    function scrubTo(y: number) {
+      'worklet';
+      const depthM = ((y - OVERVIEW_PADDING) / scaleY) * MAX_DEPTH_M;
+      setCamera(centerCameraOnDepth(readCamera(values), viewport, depthM));
+    }
+    return Gesture.Pan()
+      .withTestId('ruler-pan')
+      .minDistance(0)
+      .onBegin((event) => {
+        stopCamera();
+        scrubTo(event.y);
+      })
+      .onUpdate((event) => scrubTo(event.y))
+      .onFinalize(() => notifyIdle());
+  }, [scaleY, values, viewport, setCamera, stopCamera, notifyIdle]);
+
+  // The height follows the idle zoom, so that a gesture changes the transform alone.
+  const thumbHeight = Math.max(
+    MIN_THUMB_HEIGHT,
+    (viewport.height / getMapScale(viewport, idleCamera.zoom).y) * scaleY,
+  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: (getCenterDepthM(readCamera(values), viewport) / MAX_DEPTH_M) * scaleY },
+    ],
+  }));
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
+    const current = readCamera(values);
+    const center = { x: viewport.width / 2, y: viewport.height / 2 };
+    const step = viewport.height * STEP_FRACTION;
+    const camerasByAction: Record<string, Camera> = {
+      increment: panCamera(current, viewport, { x: 0, y: -step }),
+      decrement: panCamera(current, viewport, { x: 0, y: step }),
+      zoomIn: zoomCamera(current, viewport, 2, center),
+      zoomOut: zoomCamera(current, viewport, 0.5, center),
+    };
+    animateCameraTo(camerasByAction[actionName] ?? current, durationsMs.fade);
+  }
+
+  const reading = getRulerReading(idleCamera, viewport);
+  return (
+    <View
+      accessible
+      role="slider"
+      accessibilityRole="adjustable"
+      aria-label="Depth"
+      aria-valuemin={0}
+      aria-valuemax={MAX_DEPTH_M}
+      aria-valuenow={reading.depthM}
+      aria-valuetext={reading.description}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      style={styles.ruler}
+    >
+      <Readout camera={camera} />
+      <GestureDetector gesture={gesture}>
+        <View testID="ruler-overview" collapsable={false} style={styles.overview}>
+          <RulerOverview scaleY={scaleY} height={overviewHeight} familyIds={familyIds} />
+          <Animated.View
+            style={[
+              styles.thumb,
+              { top: OVERVIEW_PADDING - thumbHeight / 2, height: thumbHeight },
+              thumbStyle,
+            ]}
+          />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruler: { width: RULER_WIDTH },
+  readout: { height: READOUT_HEIGHT, alignItems: 'center' },
+  depth: { width: RULER_WIDTH, textAlign: 'center' },
+  overview: { alignItems: 'center' },
+  thumb: {
+    position: 'absolute',
+    width: OVERVIEW_WIDTH + 2,
+    borderRadius: 7,
+    borderWidth: 1,
+    borderColor: applyAlpha(colors.accent, 0.8),
+    backgroundColor: applyAlpha(colors.accent, 0.1),
+  },
+});

@@ -1,0 +1,85 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { colors, durationsMs, radius, spacing } from '@/theme';
+
+import { PreviewContent, type PreviewContentProps } from './PreviewContent';
+
+const HANDLE_HEIGHT = 16;
+
+interface PreviewSheetProps extends PreviewContentProps {
+  maxHeight: number;
+  onHeightChange: (height: number) => void;
+}
+
+// The library's own handle and background are accessibility elements with English default labels.
+function SheetHandle() {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+/** Open for as long as it is mounted. */
+export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: PreviewSheetProps) {
+  const { onClose, target } = contentProps;
+  useBackButton(onClose);
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={`${target.species.nameEn} preview`}
+      onAccessibilityEscape={onClose}
+      exiting={FadeOut.duration(durationsMs.fade)}
+      style={styles.container}
+    >
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        maxDynamicContentSize={maxHeight}
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          onContentSizeChange={(_width: number, height: number) =>
+            onHeightChange(Math.min(maxHeight, height + HANDLE_HEIGHT))
+          }
+        >
+          <PreviewContent {...contentProps} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    ...StyleSheet.absoluteFill,
+    zIndex: 2,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
+  grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
+  background: {
+    borderTopLeftRadius: radius.large,
+    borderTopRightRadius: radius.large,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SpeciesImage } from '@/components/SpeciesImage';
+import { type Label, LABEL_IMAGE_WIDTH } from '@/domain/labelLayout';
+import type { MapTarget } from '@/domain/mapTargets';
+
+const ALIGNMENTS = {
+  left: { alignItems: 'flex-start', paddingShare: 0 },
+  center: { alignItems: 'center', paddingShare: 0.5 },
+  right: { alignItems: 'flex-end', paddingShare: 1 },
+} as const;
+
+/** Added to the estimated width, on the side away from the target, so that the text never wraps. */
+const EXTRA_WIDTH = 24;
+
+interface TargetLabelProps {
+  target: MapTarget;
+  label: Label;
+  isEmphasized: boolean;
+}
+
+export function TargetLabel({ target, label, isEmphasized }: TargetLabelProps) {
+  const { alignItems, paddingShare } = ALIGNMENTS[label.alignment];
+  const [name, detail] = target.labelText.split('\n');
+  const layout = {
+    alignItems,
+    marginLeft: label.x - EXTRA_WIDTH * paddingShare,
+    marginTop: label.y,
+    width: label.width + EXTRA_WIDTH,
+    height: label.height,
+  };
+  return (
+    <View aria-hidden style={[styles.label, layout]}>
+      {label.hasImage && <SpeciesImage speciesId={target.species.id} width={LABEL_IMAGE_WIDTH} />}
+      <AppText variant="diagram" color={isEmphasized ? 'textPrimary' : 'textSecondary'}>
+        {name}
+      </AppText>
+      {detail && (
+        <AppText variant="diagramNote" color="textSecondary">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'none',
+  },
+});
