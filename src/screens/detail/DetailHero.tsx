@@ -1,0 +1,94 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { LightRays } from '@/components/LightRays';
+import { Pulse, usePulseProgress } from '@/components/Pulse';
+import { SpeciesImage } from '@/components/SpeciesImage';
+import { SecondaryNames } from '@/components/SpeciesNames';
+import { Star } from '@/components/Star';
+import { Tag } from '@/components/Tag';
+import { getFamily } from '@/data/catalog';
+import { colors, spacing } from '@/theme';
+import type { Species } from '@/types/species';
+
+import { IUCN_DISPLAY } from './iucnCategories';
+
+const STAR_RADIUS = 11;
+const STAR_AREA_HEIGHT = 76;
+const PULSE_DIAMETER = 300;
+
+function LightingStar({ colorHex }: { colorHex: string }) {
+  const progress = usePulseProgress();
+  const litStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0.05, 0.45], [0, 1], 'clamp'),
+  }));
+  return (
+    <View testID="lighting-animation" style={styles.starArea}>
+      <Pulse progress={progress} colorHex={colorHex} diameter={PULSE_DIAMETER} />
+      <Star colorHex={colorHex} radius={STAR_RADIUS} isLit={false} />
+      <Animated.View style={[styles.litStar, litStyle]}>
+        <Star colorHex={colorHex} radius={STAR_RADIUS} isLit />
+      </Animated.View>
+    </View>
+  );
+}
+
+export function DetailHero({
+  species,
+  isNewSighting,
+}: {
+  species: Species;
+  isNewSighting: boolean;
+}) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const family = getFamily(species.familyId);
+  const backgroundHeight = insets.top + STAR_AREA_HEIGHT + width * 0.72;
+  return (
+    <View style={{ paddingTop: insets.top }}>
+      <LinearGradient
+        colors={[colors.waterSurface, colors.waterSurface, colors.canvas]}
+        locations={[0, 0.3, 1]}
+        style={[styles.water, { height: backgroundHeight }]}
+      />
+      <LightRays width={width} height={backgroundHeight} />
+      {isNewSighting ? (
+        <LightingStar colorHex={family.colorHex} />
+      ) : (
+        <View style={styles.starArea}>
+          <Star colorHex={family.colorHex} radius={STAR_RADIUS} isLit />
+        </View>
+      )}
+      <View style={styles.illustration}>
+        <SpeciesImage speciesId={species.id} width={width - spacing.lg} isDescribed />
+      </View>
+      <View style={styles.names}>
+        <View style={styles.tags}>
+          <Tag label={family.nameEn} colorHex={family.colorHex} />
+          {species.iucn && (
+            <Tag
+              label={IUCN_DISPLAY[species.iucn].name}
+              colorHex={IUCN_DISPLAY[species.iucn].colorHex}
+            />
+          )}
+        </View>
+        <AppText role="heading" variant="title">
+          {species.nameEn}
+        </AppText>
+        <SecondaryNames species={species} size="body" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  water: { position: 'absolute', top: 0, left: 0, right: 0 },
+  starArea: { height: STAR_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  litStar: { position: 'absolute' },
+  illustration: { alignItems: 'center' },
+  names: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },
+});

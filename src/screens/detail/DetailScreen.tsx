@@ -1,0 +1,51 @@
+import { useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getSpecies } from '@/data/catalog';
+import type { RootScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
+import type { Species } from '@/types/species';
+
+import { DetailHeader } from './DetailHeader';
+import { DetailHero } from './DetailHero';
+import { DetailSections } from './DetailSections';
+import { IdentificationSection } from './IdentificationSection';
+import { MetricCards } from './MetricCards';
+import { useSighting } from './useSighting';
+
+export function DetailScreen({ route }: RootScreenProps<'Detail'>) {
+  const { speciesId } = route.params;
+  // Navigating to the current route only replaces its params; the key resets the state.
+  return <SpeciesDetail key={speciesId} species={getSpecies(speciesId)} />;
+}
+
+function SpeciesDetail({ species }: { species: Species }) {
+  const insets = useSafeAreaInsets();
+  const isNewSighting = useSighting(species);
+  const isFirstFrameDone = useDeferredValue(true, false);
+  const scrollY = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
+  return (
+    <View testID={`detail-${species.id}`} style={styles.screen}>
+      <DetailHeader species={species} scrollY={scrollY} />
+      <Animated.ScrollView
+        onScroll={handleScroll}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.section }}
+      >
+        <DetailHero species={species} isNewSighting={isNewSighting} />
+        <View style={styles.sections}>
+          <MetricCards species={species} />
+          <IdentificationSection species={species} />
+          {isFirstFrameDone && <DetailSections species={species} />}
+        </View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  sections: { gap: spacing.section, paddingHorizontal: spacing.screen, paddingTop: spacing.screen },
+});
