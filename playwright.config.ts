@@ -15,12 +15,18 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
     hasTouch: true,
     isMobile: true,
     colorScheme: 'dark',
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
+  fullyParallel: true,
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: '*.capture.ts' },
+  ],
   webServer: {
     command: `npm run serve:preview -- "${previewDirectory}" ${previewPort}`,
     url: baseURL,

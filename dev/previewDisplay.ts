@@ -1,0 +1,21 @@
+import { typography } from '@/theme';
+
+/** A browser has no system text scale, so the presets are scaled as a phone would scale them. */
+function applyTextScale(textScale: number): void {
+  for (const { style, maxScale } of Object.values(typography)) {
+    style.fontSize *= Math.min(textScale, maxScale);
+    style.lineHeight *= Math.min(textScale, maxScale);
+  }
+}
+
+/** In a browser, the safe-area provider reads the padding of an element styled with env() insets. */
+function applySafeAreaInsets(top: number, bottom: number): void {
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `[style*="safe-area-inset"] { padding: ${top}px 0 ${bottom}px !important; }`;
+  document.head.append(styleElement);
+}
+
+export function applyDisplayParameters(parameters: URLSearchParams): void {
+  applyTextScale(Number(parameters.get('textScale') ?? 1));
+  applySafeAreaInsets(Number(parameters.get('insetTop')), Number(parameters.get('insetBottom')));
+}
