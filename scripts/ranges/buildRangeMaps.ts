@@ -11,7 +11,7 @@ import { renderRangeMap } from './renderRangeMap';
 const IMAGE_DIRECTORY = 'assets/ranges';
 export const RANGE_INDEX_PATH = 'src/data/generated/rangeMaps.ts';
 
-const WEBP_OPTIONS = { quality: 78, alphaQuality: 60, effort: 6, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 62, alphaQuality: 40, effort: 6, smartSubsample: true };
 
 function getImageName(range: SpeciesRange): string {
   return `${range.speciesId}.webp`;
