@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     // `pod install` appends the required-reason APIs that the libraries declare.
     privacyManifests: {
@@ -49,6 +50,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
