@@ -1,7 +1,10 @@
+import { Dimensions } from 'react-native';
+
 import { typography } from '@/theme';
 
 /** A browser has no system text scale, so the presets are scaled as a phone would scale them. */
 function applyTextScale(textScale: number): void {
+  Dimensions.get('window').fontScale = textScale;
   for (const { style, maxScale } of Object.values(typography)) {
     style.fontSize *= Math.min(textScale, maxScale);
     style.lineHeight *= Math.min(textScale, maxScale);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFamily } from '@/data/catalog';
 import { formatLitState } from '@/domain/format';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsLit } from '@/hooks/useUserData';
 import { colors, radius, spacing } from '@/theme';
 import type { Species } from '@/types/species';
@@ -25,6 +26,7 @@ interface SpeciesRowProps {
 }
 
 export function SpeciesRow({ species, onPress, label, children, accessory }: SpeciesRowProps) {
+  const isLargeText = useIsLargeText();
   const isLit = useIsLit(species.id);
   return (
     <Touchable
@@ -32,7 +34,7 @@ export function SpeciesRow({ species, onPress, label, children, accessory }: Spe
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.content}>
+      <View style={isLargeText ? styles.stackedContent : styles.content}>
         <View style={styles.thumbnail}>
           <SpeciesImage speciesId={species.id} width={76} />
         </View>
@@ -54,20 +56,13 @@ export function SpeciesRow({ species, onPress, label, children, accessory }: Spe
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
-  // The names move below the thumbnail when the row is too narrow for their flex basis.
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
-    rowGap: spacing.xs,
-  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedContent: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   thumbnail: {
     paddingHorizontal: spacing.xs,
     paddingVertical: 6,
     borderRadius: radius.small,
     backgroundColor: colors.waterSurface,
   },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  names: { flexShrink: 1, maxWidth: '100%' },
 });

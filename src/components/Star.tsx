@@ -7,7 +7,7 @@ import { colors } from '@/theme';
 const DIM_OPACITY = 0.3;
 
 /** Radius of the glow around a lit star of `radius`. */
-export function getGlowRadius(radius: number): number {
+function getGlowRadius(radius: number): number {
   return radius * 2 + 9;
 }
 

@@ -79,7 +79,7 @@ export function getOffsetBounds(
   const growth = Math.min(1, (zoom - MIN_ZOOM) / (FOCUS_ZOOM - MIN_ZOOM));
   const sideMargin = SIDE_MARGIN + growth * (viewport.width / 2 - SIDE_MARGIN);
   const topMargin = SURFACE_MARGIN + growth * (viewport.height * 0.4 - SURFACE_MARGIN);
-  const bottomMargin = viewport.height * (0.6 + growth * 0.25);
+  const bottomMargin = viewport.height * (0.5 + growth * 0.35);
   return {
     x: [viewport.width - sideMargin - scale.x, sideMargin],
     y: [viewport.height - bottomMargin - viewport.maxMapY * scale.y, topMargin],
@@ -125,15 +125,12 @@ export function zoomCamera(
   );
 }
 
-/** The depth at `y` points from the viewport's top. Not limited to the 0–3,000 m axis. */
-export function getDepthAtY(camera: Camera, viewport: Viewport, y: number): number {
-  'worklet';
-  return ((y - camera.offsetY) / getMapScale(viewport, camera.zoom).y) * MAX_DEPTH_M;
-}
-
+/** Not limited to the 0–3,000 m axis. */
 export function getCenterDepthM(camera: Camera, viewport: Viewport): number {
   'worklet';
-  return getDepthAtY(camera, viewport, viewport.height / 2);
+  return (
+    ((viewport.height / 2 - camera.offsetY) / getMapScale(viewport, camera.zoom).y) * MAX_DEPTH_M
+  );
 }
 
 export function centerCameraOnDepth(camera: Camera, viewport: Viewport, depthM: number): Camera {

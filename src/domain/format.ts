@@ -16,7 +16,7 @@ export interface Measurement {
 }
 
 /** Rounds and groups thousands without Intl, whose output on Hermes depends on the OS. */
-export function formatInteger(value: number): string {
+function formatInteger(value: number): string {
   'worklet';
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
@@ -63,9 +63,11 @@ export function createLengthMeasurement(lengthM: number): Measurement {
 
 export function createWeightMeasurement(weightKg: number): Measurement {
   const imperial = `${formatInteger(roundConversion(weightKg * POUNDS_PER_KILOGRAM))} lb`;
-  return weightKg < 1000
-    ? { value: formatInteger(weightKg), unit: 'kg', imperial }
-    : { value: formatOneDecimal(weightKg / 1000), unit: 'tonnes', imperial };
+  if (weightKg < 1000) {
+    return { value: formatInteger(weightKg), unit: 'kg', imperial };
+  }
+  const value = formatOneDecimal(weightKg / 1000);
+  return { value, unit: value === '1' ? 'tonne' : 'tonnes', imperial };
 }
 
 export function formatLength(lengthM: number | null): string {

@@ -4,7 +4,7 @@ import { getMapScale, projectToLayer, SIDE_MARGIN, type Viewport } from './camer
 import type { MapTarget } from './mapTargets';
 
 export const LABEL_IMAGE_WIDTH = 76;
-const LABEL_IMAGE_HEIGHT = 34;
+const LABEL_IMAGE_HEIGHT = 32;
 const LABEL_LINE_HEIGHT = 14;
 const MIN_LABEL_IMAGE_ZOOM = 3;
 
@@ -12,7 +12,7 @@ const MIN_LABEL_IMAGE_ZOOM = 3;
 const LABEL_GAPS = { dim: 4, lit: 7, selected: 12 };
 
 /** Points between a label and any other target, so that the label reads as belonging to its own. */
-const CLEARANCE = 4;
+const CLEARANCE = 2;
 const EDGE_PADDING = 3;
 
 /** The rectangle is relative to the centre of the label's target. */

@@ -4,7 +4,7 @@ export const colors = {
   sheet: '#111823',
   toast: '#253041',
   control: 'rgba(255, 255, 255, 0.07)',
-  floatingControl: 'rgba(9, 15, 24, 0.88)',
+  floatingControl: '#0A111B',
   backdrop: 'rgba(1, 3, 6, 0.72)',
   border: 'rgba(255, 255, 255, 0.08)',
   borderStrong: 'rgba(255, 255, 255, 0.16)',

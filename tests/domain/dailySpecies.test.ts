@@ -9,7 +9,8 @@ import {
   selectNextDeliveryId,
 } from '@/domain/dailySpecies';
 
-const PROPERTY_OPTIONS = { seed: 48, numRuns: 200 };
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
+
 const ALL_IDS = speciesList.map(({ id }) => id);
 
 const getDate = (dayIndex) => dayjs('2027-01-01').add(dayIndex, 'day').format('YYYY-MM-DD');

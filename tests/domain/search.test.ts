@@ -4,7 +4,7 @@ import { families, speciesList } from '@/data/catalog';
 import { createSearchIndex, searchSpecies } from '@/domain/search';
 import { normaliseText } from '@/domain/searchText';
 
-const PROPERTY_OPTIONS = { seed: 48, numRuns: 200 };
+import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
 const catalogIndex = createSearchIndex(speciesList, families);
 

@@ -6,12 +6,14 @@ import { ChineseName } from '@/components/SpeciesNames';
 import { Touchable } from '@/components/Touchable';
 import { WaterCard } from '@/components/WaterCard';
 import { useDailySpecies } from '@/hooks/useDailySpecies';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenSpecies } from '@/hooks/useRootNavigation';
 import { spacing } from '@/theme';
 
 export function DailySpeciesCard() {
   const species = useDailySpecies();
   const openSpecies = useOpenSpecies();
+  const isLargeText = useIsLargeText();
   const { width } = useWindowDimensions();
   return (
     <Touchable
@@ -19,7 +21,7 @@ export function DailySpeciesCard() {
       onPress={() => openSpecies(species.id)}
     >
       <WaterCard style={styles.card}>
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.fullWidth]}>
           <AppText variant="capitals" color="accent">
             Species of the day
           </AppText>
@@ -34,5 +36,6 @@ export function DailySpeciesCard() {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: spacing.xs },
+  text: { flex: 1, gap: spacing.xs },
+  fullWidth: { minWidth: '100%' },
 });

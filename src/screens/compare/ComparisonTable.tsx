@@ -5,6 +5,7 @@ import { BlowDrawing } from '@/components/BlowDrawing';
 import { ListCard } from '@/components/Card';
 import { OptionalText } from '@/components/OptionalText';
 import { formatFluking, formatLength, UNDOCUMENTED_TEXT } from '@/domain/format';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { BlowShape, Species } from '@/types/species';
 
@@ -30,6 +31,7 @@ const ROWS: RowDefinition[] = [
 ];
 
 function Cell({ species, row }: { species: Species; row: RowDefinition }) {
+  const isStacked = useIsLargeText();
   const text = row.getText(species);
   const blowShape = row.getBlowShape?.(species);
   return (
@@ -37,8 +39,9 @@ function Cell({ species, row }: { species: Species; row: RowDefinition }) {
       accessible
       role="group"
       aria-label={`${species.nameEn}, ${row.label}: ${text ?? UNDOCUMENTED_TEXT}`}
-      style={styles.cell}
+      style={[styles.cell, isStacked && styles.stackedCell]}
     >
+      {isStacked && <AppText variant="button">{species.shortName}</AppText>}
       {blowShape && <BlowDrawing shape={blowShape} />}
       <OptionalText text={text} />
     </View>
@@ -46,15 +49,18 @@ function Cell({ species, row }: { species: Species; row: RowDefinition }) {
 }
 
 export function ComparisonTable({ pair }: { pair: Species[] }) {
+  const isStacked = useIsLargeText();
   return (
     <ListCard>
-      <View style={[styles.row, styles.cells]}>
-        {pair.map((species) => (
-          <AppText key={species.id} variant="button" style={styles.cell}>
-            {species.shortName}
-          </AppText>
-        ))}
-      </View>
+      {!isStacked && (
+        <View style={[styles.row, styles.cells]}>
+          {pair.map((species) => (
+            <AppText key={species.id} variant="button" style={styles.cell}>
+              {species.shortName}
+            </AppText>
+          ))}
+        </View>
+      )}
       {ROWS.map((row) => (
         <View key={row.label} style={styles.row}>
           <AppText variant="capitals" color="textSecondary">
@@ -73,6 +79,7 @@ export function ComparisonTable({ pair }: { pair: Species[] }) {
 
 const styles = StyleSheet.create({
   row: { rowGap: 6, paddingVertical: spacing.md },
-  cells: { flexDirection: 'row', columnGap: spacing.lg },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  stackedCell: { minWidth: '100%' },
   cell: { flex: 1, gap: spacing.xs },
 });

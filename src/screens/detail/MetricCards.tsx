@@ -8,12 +8,18 @@ import {
   createWeightMeasurement,
   type Measurement,
 } from '@/domain/format';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme';
 import type { Species } from '@/types/species';
 
 function MetricCard({ label, measurement }: { label: string; measurement: Measurement | null }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Card accessible testID={`metric-${label}`} style={styles.card}>
+    <Card
+      accessible
+      testID={`metric-${label}`}
+      style={[styles.card, isLargeText && styles.fullWidth]}
+    >
       <AppText variant="capitals" color="textSecondary">
         {label}
       </AppText>
@@ -50,6 +56,7 @@ export function MetricCards({ species: { maxLengthM, maxWeightKg } }: { species:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: { flex: 1, gap: 6 },
+  fullWidth: { minWidth: '100%' },
 });

@@ -10,6 +10,7 @@ import { WaterBackground } from '@/components/WaterBackground';
 import { speciesList } from '@/data/catalog';
 import { createFeedItems, type FeedItem, getUnknownDepthSpecies } from '@/domain/feed';
 import { filterSpecies } from '@/domain/filter';
+import { usePanelState } from '@/hooks/usePanelState';
 import { colors, spacing } from '@/theme';
 import type { Region } from '@/types/species';
 
@@ -27,7 +28,7 @@ export function FeedScreen() {
   const insets = useSafeAreaInsets();
   const [familyIds, setFamilyIds] = useState<readonly string[]>([]);
   const [region, setRegion] = useState<Region | null>(null);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = usePanelState<true>();
   const [isUnknownDepthExpanded, setIsUnknownDepthExpanded] = useState(false);
   const regionId = region?.id ?? null;
 
@@ -103,10 +104,10 @@ export function FeedScreen() {
       {isPickerOpen && (
         <RegionPicker
           selectedRegion={region}
-          onDismiss={() => setIsPickerOpen(false)}
+          onDismiss={() => setIsPickerOpen(null)}
           onSelect={(selectedRegion) => {
             setRegion(selectedRegion);
-            setIsPickerOpen(false);
+            setIsPickerOpen(null);
           }}
         />
       )}

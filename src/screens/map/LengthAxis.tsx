@@ -27,7 +27,7 @@ function Tick({ camera, lengthM }: { camera: MapCamera; lengthM: number }) {
     transform: [{ translateX: projectToLayer({ mapX, mapY: 0 }, viewport, zoom.get()).x }],
   }));
   return (
-    <Animated.View style={[styles.tick, animatedStyle]}>
+    <Animated.View testID={`length-tick-${lengthM}`} style={[styles.tick, animatedStyle]}>
       <View style={styles.tickMark} />
       <AppText variant="diagram" color="textSecondary">
         {formatLength(lengthM)}

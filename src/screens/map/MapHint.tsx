@@ -17,7 +17,9 @@ export function MapHint() {
   return (
     <View style={styles.hint}>
       <View accessible style={styles.text}>
-        <AppText variant="chip">Tap a star to meet it</AppText>
+        <AppText variant="chip" style={styles.title}>
+          Tap a star to meet it
+        </AppText>
         <AppText variant="hint" color="textSecondary">
           Lower is deeper. Bigger and further right is longer. Colour is family. Drag to dive, pinch
           to zoom, double-tap to surface.
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     pointerEvents: 'none',
   },
+  title: { paddingRight: spacing.section },
   closeButton: {
     position: 'absolute',
     top: 0,

@@ -67,32 +67,35 @@ export function PreviewContent(props: PreviewContentProps) {
   const { width } = useWindowDimensions();
   return (
     <View style={styles.content}>
-      <View style={styles.header}>
-        <Tag label={family.nameEn} colorHex={family.colorHex} />
-        <IconButton icon="close" label="Close preview" onPress={props.onClose} />
-      </View>
-      <AppText role="heading" variant="heading">
-        {species.nameEn}
-      </AppText>
-      <View style={styles.summary}>
-        <View style={styles.facts}>
-          <View style={styles.subtitle}>
-            <ChineseName species={species} />
-            <AppText variant="small" color={isLit ? 'accent' : 'textSecondary'}>
-              {isLit ? 'Lit' : 'Not lit yet'}
-            </AppText>
-          </View>
-          {species.maxLengthM === null ? (
-            <Figure prefix="Length: " value={formatLength(null)} suffix="" />
-          ) : (
-            <Figure prefix="Up to " value={formatLength(species.maxLengthM)} suffix=" long" />
-          )}
-          {kind === 'maxDive' && species.maxDiveDepthM !== null && (
-            <Figure prefix="Record dive " value={formatDepth(species.maxDiveDepthM)} suffix="" />
-          )}
+      {/* Scrolls under large text, so that the button below it stays on screen. */}
+      <ScrollView alwaysBounceVertical={false} style={styles.details}>
+        <View style={styles.header}>
+          <Tag label={family.nameEn} colorHex={family.colorHex} />
+          <IconButton icon="close" label="Close preview" onPress={props.onClose} />
         </View>
-        <SpeciesImage speciesId={species.id} width={width * 0.46} isDescribed />
-      </View>
+        <AppText role="heading" variant="heading">
+          {species.nameEn}
+        </AppText>
+        <View style={styles.summary}>
+          <View style={styles.facts}>
+            <View style={styles.subtitle}>
+              <ChineseName species={species} />
+              <AppText variant="small" color={isLit ? 'accent' : 'textSecondary'}>
+                {isLit ? 'Lit' : 'Not lit yet'}
+              </AppText>
+            </View>
+            {species.maxLengthM === null ? (
+              <Figure prefix="Length: " value={formatLength(null)} suffix="" />
+            ) : (
+              <Figure prefix="Up to " value={formatLength(species.maxLengthM)} suffix=" long" />
+            )}
+            {kind === 'maxDive' && species.maxDiveDepthM !== null && (
+              <Figure prefix="Record dive " value={formatDepth(species.maxDiveDepthM)} suffix="" />
+            )}
+          </View>
+          <SpeciesImage speciesId={species.id} width={width * 0.48} isDescribed />
+        </View>
+      </ScrollView>
       <Button label="Open" onPress={() => openSpecies(species.id)} />
       {props.nearbyTargets.length > 1 && <NearbyTargets {...props} />}
     </View>
@@ -100,7 +103,8 @@ export function PreviewContent(props: PreviewContentProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  details: { flexGrow: 0, marginBottom: spacing.sm },
+  content: { flexShrink: 1, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -111,7 +115,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginBottom: spacing.sm,
   },
   facts: { maxWidth: '100%', gap: spacing.sm, paddingTop: 6 },
   subtitle: {
@@ -121,6 +124,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   nearbyScroller: {
+    flexGrow: 0,
+    flexShrink: 0,
     marginTop: spacing.sm,
     marginBottom: -spacing.sm,
     marginHorizontal: -spacing.screen,

@@ -1,6 +1,6 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
+  BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -20,7 +20,7 @@ interface PreviewSheetProps extends PreviewContentProps {
 // The library's own handle and background are accessibility elements with English default labels.
 function SheetHandle() {
   return (
-    <View style={styles.handle}>
+    <View testID="preview-handle" style={styles.handle}>
       <View style={styles.grip} />
     </View>
   );
@@ -48,18 +48,17 @@ export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: Pre
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        maxDynamicContentSize={maxHeight}
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
         onClose={onClose}
       >
-        <BottomSheetScrollView
-          onContentSizeChange={(_width: number, height: number) =>
-            onHeightChange(Math.min(maxHeight, height + HANDLE_HEIGHT))
-          }
+        <BottomSheetView
+          testID="preview-content"
+          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
+          style={{ maxHeight: maxHeight - HANDLE_HEIGHT }}
         >
           <PreviewContent {...contentProps} />
-        </BottomSheetScrollView>
+        </BottomSheetView>
       </BottomSheet>
     </Animated.View>
   );

@@ -32,7 +32,11 @@ export function TargetLabel({ target, label, isEmphasized }: TargetLabelProps) {
   };
   return (
     <View aria-hidden style={[styles.label, layout]}>
-      {label.hasImage && <SpeciesImage speciesId={target.species.id} width={LABEL_IMAGE_WIDTH} />}
+      {label.hasImage && (
+        <View style={styles.image}>
+          <SpeciesImage speciesId={target.species.id} width={LABEL_IMAGE_WIDTH} />
+        </View>
+      )}
       <AppText variant="diagram" color={isEmphasized ? 'textPrimary' : 'textSecondary'}>
         {name}
       </AppText>
@@ -46,6 +50,8 @@ export function TargetLabel({ target, label, isEmphasized }: TargetLabelProps) {
 }
 
 const styles = StyleSheet.create({
+  // Overlaps the illustration's transparent margin.
+  image: { marginBottom: -6 },
   label: {
     position: 'absolute',
     left: '50%',

@@ -7,7 +7,7 @@ import { ModalPanel } from '@/components/ModalPanel';
 import { spacing } from '@/theme';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from './usePanelState';
+import { usePanelState } from '@/hooks/usePanelState';
 
 interface DestructiveRowProps {
   icon: IconName;

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { ModalPanel } from '@/components/ModalPanel';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from './usePanelState';
+import { usePanelState } from '@/hooks/usePanelState';
 
 interface PanelRowProps {
   icon: IconName;

@@ -8,7 +8,7 @@ import { useUserData } from '@/hooks/useUserData';
 import { colors, radius, spacing } from '@/theme';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from './usePanelState';
+import { usePanelState } from '@/hooks/usePanelState';
 
 export function TimeRow() {
   const { timePicker } = useServices();

@@ -1,0 +1,120 @@
+import { screen, within } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { speciesList } from '@/data/catalog';
+
+import {
+  getFeedItems,
+  openFeed,
+  ROW_HEIGHT,
+  scrollFeed,
+  scrollFeedToIndex,
+  selectRegion,
+} from '../support/feed';
+import { isStarLit } from '../support/map';
+import { createServices, INCLUDE_HIDDEN, pressControl, readLiveText } from '../support/renderApp';
+
+const getCardSpecies = () => getFeedItems().flatMap((item) => item.species ?? []);
+const findIndex = (key) => getFeedItems().findIndex((item) => item.key === key);
+
+function getWaterBlue() {
+  const { backgroundColor } = getAnimatedStyle(screen.getByTestId('feed-water', INCLUDE_HIDDEN));
+  return Number(backgroundColor.match(/\d+/g)[2]);
+}
+
+describe('cards', () => {
+  test('a card has the illustration, the names, the depth range and the lit state', async () => {
+    await openFeed(createServices({ litSpeciesIds: ['sperm-whale'] }));
+    await pressControl('Sperm whales');
+    const card = screen.getByTestId('feed-sperm-whale');
+    expect(card).toHaveTextContent(/^\d+–[\d,]+ mlitSperm whale抹香鲸Physeter macrocephalus$/);
+    expect(within(card).getByTestId('illustration-sperm-whale')).toBeOnTheScreen();
+  });
+
+  test('the list is virtualised', async () => {
+    await openFeed();
+    expect(screen.getAllByTestId(/^illustration-/).length).toBeLessThan(24);
+  });
+
+  test('showing a card lights no star', async () => {
+    await openFeed();
+    expect(isStarLit(getCardSpecies()[0].id)).toBe(false);
+  });
+
+  test('pressing a card opens Detail', async () => {
+    await openFeed();
+    const [species] = getCardSpecies();
+    await pressControl(new RegExp(`^${species.nameEn}, `));
+    expect(screen.getByTestId(`detail-${species.id}`)).toBeOnTheScreen();
+  });
+});
+
+describe('unknown depth', () => {
+  beforeEach(async () => {
+    await openFeed();
+    await pressControl(/^Depth not well documented/);
+  });
+
+  test('once expanded, the feed has a card for every species', () => {
+    expect(new Set(getCardSpecies())).toEqual(new Set(speciesList));
+  });
+
+  test('the scale shows no figure over a card with no depth', async () => {
+    await scrollFeedToIndex(2);
+    expect(readLiveText('feed-depth')).toBe('—');
+  });
+});
+
+test('the scale is right after a jump back up', async () => {
+  await openFeed();
+  const readings = await scrollFeedToIndex(12);
+  await scrollFeed(4 * ROW_HEIGHT);
+  expect(readLiveText('feed-depth')).toBe(readings[4]);
+});
+
+test('the water is darker in the twilight zone than at the top', async () => {
+  await openFeed();
+  await pressControl('Oceanic dolphins');
+  await scrollFeed(0);
+  const surfaceBlue = getWaterBlue();
+  await scrollFeedToIndex(findIndex('twilight'));
+  expect(getWaterBlue()).toBeLessThan(surfaceBlue);
+});
+
+describe('region filter', () => {
+  beforeEach(async () => {
+    await openFeed();
+    await selectRegion('Iceland');
+  });
+
+  test('the count and the coverage note are shown', () => {
+    const count = speciesList.filter(({ regions }) =>
+      regions.some(({ regionId }) => regionId === 'iceland'),
+    ).length;
+    expect(screen.getByTestId('feed-summary')).toHaveTextContent(
+      `${count} species · IcelandThis guide covers 48 of the world’s 90-odd species.`,
+    );
+  });
+
+  test('a card shows how common the species is, and its months', async () => {
+    await pressControl('Sperm whales');
+    expect(screen.getByTestId('feed-sperm-whale')).toHaveTextContent(
+      /Common · [A-Z][a-z]{2}–[A-Z][a-z]{2}$/,
+    );
+  });
+
+  test('it applies to record cards', () => {
+    expect(findIndex('cuviers-beaked-whale-max-dive')).toBe(-1);
+  });
+
+  test('no match shows the empty state', async () => {
+    await pressControl('River dolphins');
+    expect(screen.getByText('None in these waters')).toBeOnTheScreen();
+  });
+
+  test('the empty state clears the families and keeps the region', async () => {
+    await pressControl('River dolphins');
+    await pressControl('Show all families');
+    expect(screen.getByTestId('feed-summary')).toHaveTextContent(/Iceland/);
+  });
+});

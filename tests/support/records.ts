@@ -1,0 +1,20 @@
+/** Every nullable field of a species record. */
+export const NULL_FIELDS = {
+  maxLengthM: null,
+  maxWeightKg: null,
+  habitatDepthMinM: null,
+  habitatDepthMaxM: null,
+  forageDepthMinM: null,
+  forageDepthMaxM: null,
+  maxDiveDepthM: null,
+  depthNote: null,
+  range: null,
+  blow: null,
+  dorsalFin: null,
+  fluking: null,
+  groupSize: null,
+  behaviour: null,
+  diet: null,
+  iucn: null,
+  statusNote: null,
+};
