@@ -1,4 +1,4 @@
-// Usage: npm run export:preview -- [outputDirectory]
+// Usage: npm run export:preview -- [outputDirectory] [entryFile]
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -9,6 +9,7 @@ const DEV_BUNDLE_URL = '/dev/index.tsx.bundle?platform=web&dev=true';
 const BUNDLE_FILE_NAME = 'index.js';
 
 const outputDirectory = path.resolve(process.argv[2] ?? 'dist-preview');
+const entryFile = process.argv[3] ?? 'dev/index.tsx';
 mkdirSync(outputDirectory, { recursive: true });
 
 execFileSync(
@@ -17,7 +18,7 @@ execFileSync(
     EXPO_CLI_PATH,
     'export:embed',
     ...['--platform', 'web'],
-    ...['--entry-file', 'dev/index.tsx'],
+    ...['--entry-file', entryFile],
     ...['--dev', 'false'],
     ...['--bundle-output', path.join(outputDirectory, BUNDLE_FILE_NAME)],
     ...['--assets-dest', outputDirectory],
@@ -30,4 +31,4 @@ writeFileSync(
   path.join(outputDirectory, 'index.html'),
   page.replace(DEV_BUNDLE_URL, `/${BUNDLE_FILE_NAME}`),
 );
-console.log(`Exported the preview to ${outputDirectory}`);
+console.log(`Exported ${entryFile} to ${outputDirectory}`);
