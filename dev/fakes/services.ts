@@ -66,6 +66,7 @@ export function createFakeServices(storage = createFakeStorage()) {
     backButton: createFakeBackButton(),
     appLifecycle: createFakeAppLifecycle(),
     splashScreen: { hide() {} },
+    screenReader: { setFocus() {} },
     notificationScheduler: createFakeNotificationScheduler(),
     timePicker: { kind: 'inline', TimeInput: FakeTimeInput },
     systemSettings: createFakeSystemSettings(),

@@ -22,7 +22,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
           <Icon name={icon} size={30} color="accent" />
         </View>
       </View>
-      <AppText role="heading" variant="heading" style={styles.text}>
+      <AppText role="heading" aria-level={1} variant="heading" style={styles.text}>
         {title}
       </AppText>
       <AppText color="textSecondary" style={styles.text}>

@@ -19,18 +19,27 @@ interface SpeciesRowProps {
   onPress: () => void;
   /** Replaces the default accessibility label: the name and the lit state. */
   label?: string;
+  accessibilityLanguage?: string;
   /** Replaces the names. */
   children?: ReactNode;
   /** Replaces the star at the end of the row. */
   accessory?: ReactNode;
 }
 
-export function SpeciesRow({ species, onPress, label, children, accessory }: SpeciesRowProps) {
+export function SpeciesRow({
+  species,
+  onPress,
+  label,
+  accessibilityLanguage,
+  children,
+  accessory,
+}: SpeciesRowProps) {
   const isLargeText = useIsLargeText();
   const isLit = useIsLit(species.id);
   return (
     <Touchable
       aria-label={label ?? `${species.nameEn}, ${formatLitState(isLit)}`}
+      accessibilityLanguage={accessibilityLanguage}
       onPress={onPress}
       style={styles.row}
     >

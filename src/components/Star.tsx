@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { colors } from '@/theme';
 
@@ -35,15 +35,22 @@ export function StarShape({
 }: StarShapeProps) {
   const id = useId();
   const outline = isDashed && (
-    <Circle r={radius + 2} fill="none" stroke={colorHex} strokeDasharray="2 2" />
+    <Circle
+      r={radius + 2}
+      fill="none"
+      stroke={colorHex}
+      strokeOpacity={isLit ? 1 : dimOpacity}
+      strokeDasharray="2 2"
+    />
   );
   if (!isLit) {
+    // Not a group with an opacity: Android allocates a bitmap of the whole Svg for each such group.
     return (
-      <G opacity={dimOpacity}>
-        <Circle r={radius} fill={colorHex} />
-        <Circle r={Math.max(1.5, radius * 0.32)} fill={colors.starCore} />
+      <>
+        <Circle r={radius} fill={colorHex} fillOpacity={dimOpacity} />
+        <Circle r={Math.max(1.5, radius * 0.32)} fill={colors.starCore} fillOpacity={dimOpacity} />
         {outline}
-      </G>
+      </>
     );
   }
   const glowRadius = getGlowRadius(radius);

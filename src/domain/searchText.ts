@@ -77,3 +77,8 @@ export function getSourceRange({ sourceRanges }: NormalisedText, range: TextRang
     end: sourceRanges[range.end - 1]?.end ?? 0,
   };
 }
+
+/** The language in which a screen reader should speak `text`; undefined is the device's own. */
+export function getLanguageTag(text: string): string | undefined {
+  return isChineseText(text) ? 'zh-Hans' : undefined;
+}

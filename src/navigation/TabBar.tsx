@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -14,6 +14,9 @@ const TABS = {
   Collection: { label: 'My Galaxy', icon: 'planet' },
 } as const satisfies Record<keyof TabParamList, object>;
 
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
@@ -27,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             style={styles.tab}

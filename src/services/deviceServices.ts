@@ -5,6 +5,7 @@ import { deviceAppLifecycle } from './appLifecycle';
 import { deviceBackButton } from './backButton';
 import { deviceHaptics } from './haptics';
 import { deviceNotificationScheduler } from './notificationScheduler';
+import { deviceScreenReader } from './screenReader';
 import { deviceSystemSettings } from './systemSettings';
 import { deviceTimePicker } from './timePicker';
 import type { Services } from './types';
@@ -16,6 +17,7 @@ export const deviceServices: Services = {
   backButton: deviceBackButton,
   appLifecycle: deviceAppLifecycle,
   splashScreen: { hide },
+  screenReader: deviceScreenReader,
   notificationScheduler: deviceNotificationScheduler,
   timePicker: deviceTimePicker,
   systemSettings: deviceSystemSettings,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -25,6 +26,10 @@ export type LifecycleEvent = 'foreground' | 'background';
 
 export interface AppLifecycle {
   addListener(event: LifecycleEvent, listener: () => void): Unsubscribe;
+}
+
+export interface ScreenReader {
+  setFocus(element: HostInstance): void;
 }
 
 export interface SplashScreen {
@@ -84,6 +89,7 @@ export interface Services {
   backButton: BackButton;
   appLifecycle: AppLifecycle;
   splashScreen: SplashScreen;
+  screenReader: ScreenReader;
   notificationScheduler: NotificationScheduler;
   timePicker: TimePicker;
   systemSettings: SystemSettings;

@@ -112,6 +112,15 @@ describe('region filter', () => {
     expect(screen.getByText('None in these waters')).toBeOnTheScreen();
   });
 
+  test('after the empty state the scale starts at the top again', async () => {
+    await scrollFeed(0);
+    const topReading = readLiveText('feed-depth');
+    await scrollFeedToIndex(getFeedItems().length - 1);
+    await pressControl('River dolphins');
+    await pressControl('Show all families');
+    expect(readLiveText('feed-depth')).toBe(topReading);
+  });
+
   test('the empty state clears the families and keeps the region', async () => {
     await pressControl('River dolphins');
     await pressControl('Show all families');

@@ -134,6 +134,14 @@ describe('preview', () => {
     expect(isStarLit('sperm-whale')).toBe(false);
   });
 
+  test('returns the screen reader to the star when it closes', async () => {
+    const { screenReader } = await renderApp();
+    const focusSpy = jest.spyOn(screenReader, 'setFocus');
+    await tapTarget('sperm-whale');
+    await pressControl('Close preview');
+    expect(focusSpy.mock.lastCall[0].props.testID).toBe('star-sperm-whale');
+  });
+
   test('is closed by the back button', async () => {
     const { backButton } = await renderApp();
     await tapTarget('sperm-whale');

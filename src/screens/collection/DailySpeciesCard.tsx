@@ -20,8 +20,8 @@ export function DailySpeciesCard() {
       aria-label={`Species of the day: ${species.nameEn}`}
       onPress={() => openSpecies(species.id)}
     >
-      <WaterCard style={styles.card}>
-        <View style={[styles.text, isLargeText && styles.fullWidth]}>
+      <WaterCard style={!isLargeText && styles.row}>
+        <View style={styles.text}>
           <AppText variant="capitals" color="accent">
             Species of the day
           </AppText>
@@ -35,7 +35,11 @@ export function DailySpeciesCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  text: { flex: 1, gap: spacing.xs },
-  fullWidth: { minWidth: '100%' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  text: { flexShrink: 1, gap: spacing.xs },
 });

@@ -44,11 +44,13 @@ export function DetailHero({
   isNewSighting: boolean;
 }) {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const family = getFamily(species.familyId);
   const backgroundHeight = insets.top + STAR_AREA_HEIGHT + width * 0.72;
   return (
     <View style={{ paddingTop: insets.top }}>
+      {/* Revealed when iOS pulls the page down. */}
+      <View style={[styles.overscroll, { top: -height, height }]} />
       <LinearGradient
         colors={[colors.waterSurface, colors.waterSurface, colors.canvas]}
         locations={[0, 0.3, 1]}
@@ -86,6 +88,7 @@ export function DetailHero({
 
 const styles = StyleSheet.create({
   water: { position: 'absolute', top: 0, left: 0, right: 0 },
+  overscroll: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.waterSurface },
   starArea: { height: STAR_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   litStar: { position: 'absolute' },
   illustration: { alignItems: 'center' },

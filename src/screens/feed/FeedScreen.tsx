@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -41,6 +41,13 @@ export function FeedScreen() {
     [matches, isUnknownDepthExpanded],
   );
   const { depthM, waterDepthM, handleScroll, recordItemHeight } = useFeedDepth(items);
+
+  const isFiltered = region !== null || familyIds.length > 0;
+  useEffect(() => {
+    if (isFiltered) {
+      AccessibilityInfo.announceForAccessibility(`${matches.length} species`);
+    }
+  }, [isFiltered, matches]);
 
   const renderContent = useCallback(
     (item: FeedItem) => {

@@ -14,7 +14,7 @@ export function FeedSummary({
   region: Region | null;
 }) {
   return (
-    <View accessible aria-live="polite">
+    <View accessible>
       <AppText variant="smallStrong" color="textBody">
         {speciesCount} species{region ? ` · ${region.name}` : ', shallowest first'}
       </AppText>

@@ -11,6 +11,13 @@ export function useFeedDepth(items: readonly FeedItem[]) {
 
   useEffect(() => stops.set(createDepthStops(items, heightsByKey)), [stops, items, heightsByKey]);
 
+  // The empty state replaces the list, and a new list starts at the top without a scroll event.
+  useEffect(() => {
+    if (items.length === 0) {
+      scrollY.set(0);
+    }
+  }, [items, scrollY]);
+
   const recordItemHeight = useCallback(
     (key: string, height: number) => {
       // A hidden list reports a height of 0.

@@ -26,6 +26,7 @@ export const RULER_WIDTH = 64;
 const READOUT_HEIGHT = 42;
 const BOTTOM_PADDING = 12;
 const MIN_THUMB_HEIGHT = 10;
+const DRAG_THRESHOLD = 4;
 
 /** The fraction of the viewport that one accessibility step scrolls; the overlap skips no star. */
 const STEP_FRACTION = 0.7;
@@ -51,7 +52,7 @@ function Readout({ camera }: { camera: MapCamera }) {
     return getRulerReading(readCamera(values), viewport).zoneLabel;
   }, 'Sunlit');
   return (
-    <View style={styles.readout}>
+    <View aria-hidden style={styles.readout}>
       <LiveText
         testID="ruler-depth"
         text={depthText}
@@ -66,7 +67,7 @@ function Readout({ camera }: { camera: MapCamera }) {
 }
 
 export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
-  const { viewport, values, setCamera, stopCamera, notifyIdle, animateCameraTo } = camera;
+  const { viewport, values, setCamera, notifyIdle, animateCameraTo } = camera;
   const overviewHeight = viewport.height - READOUT_HEIGHT;
   const scaleY = (overviewHeight - OVERVIEW_PADDING - BOTTOM_PADDING) / viewport.maxMapY;
 
@@ -76,16 +77,22 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
       const depthM = ((y - OVERVIEW_PADDING) / scaleY) * MAX_DEPTH_M;
       setCamera(centerCameraOnDepth(readCamera(values), viewport, depthM));
     }
-    return Gesture.Pan()
+    // A touch alone moves nothing, because Android's back swipe starts on the ruler.
+    const pan = Gesture.Pan()
       .withTestId('ruler-pan')
-      .minDistance(0)
-      .onBegin((event) => {
-        stopCamera();
-        scrubTo(event.y);
-      })
+      .activeOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate((event) => scrubTo(event.y))
-      .onFinalize(() => notifyIdle());
-  }, [scaleY, values, viewport, setCamera, stopCamera, notifyIdle]);
+      .onEnd(() => notifyIdle());
+    const tap = Gesture.Tap()
+      .maxDistance(DRAG_THRESHOLD * 2)
+      .onEnd((event, isSuccess) => {
+        if (isSuccess) {
+          scrubTo(event.y);
+          notifyIdle();
+        }
+      });
+    return Gesture.Race(pan, tap);
+  }, [scaleY, values, viewport, setCamera, notifyIdle]);
 
   // The height follows the idle zoom, so that a gesture changes the transform alone.
   const thumbHeight = Math.max(
@@ -113,22 +120,23 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
 
   const reading = getRulerReading(idleCamera, viewport);
   return (
-    <View
-      accessible
-      role="slider"
-      accessibilityRole="adjustable"
-      aria-label="Depth"
-      aria-valuemin={0}
-      aria-valuemax={MAX_DEPTH_M}
-      aria-valuenow={reading.depthM}
-      aria-valuetext={reading.description}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={styles.ruler}
-    >
+    <View style={styles.ruler}>
+      <View
+        accessible
+        // role="slider" has no iOS trait, and would override this.
+        accessibilityRole="adjustable"
+        aria-label="Depth"
+        aria-valuemin={0}
+        aria-valuemax={MAX_DEPTH_M}
+        aria-valuenow={reading.depthM}
+        aria-valuetext={reading.description}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={StyleSheet.absoluteFill}
+      />
       <Readout camera={camera} />
       <GestureDetector gesture={gesture}>
-        <View testID="ruler-overview" collapsable={false} style={styles.overview}>
+        <View aria-hidden testID="ruler-overview" collapsable={false} style={styles.overview}>
           <RulerOverview scaleY={scaleY} height={overviewHeight} familyIds={familyIds} />
           <Animated.View
             style={[

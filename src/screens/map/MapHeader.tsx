@@ -33,7 +33,12 @@ export const MapHeader = memo(function MapHeader({ familyIds, onChangeFamilyIds 
         { height: insets.top + HEADER_HEIGHT, paddingTop: insets.top + spacing.sm },
       ]}
     >
-      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
+      {/* Also keeps touches between the chips from reaching the map's gestures. */}
+      <LinearGradient
+        colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
+        style={StyleSheet.absoluteFill}
+      />
       <Touchable
         aria-label="Search species"
         onPress={() => navigation.navigate('Search')}
@@ -51,7 +56,7 @@ export const MapHeader = memo(function MapHeader({ familyIds, onChangeFamilyIds 
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, gap: 6 },
-  scrim: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+
   searchBar: {
     height: SEARCH_BAR_HEIGHT,
     flexDirection: 'row',

@@ -1,4 +1,5 @@
-import { StyleSheet, type ViewProps } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, type View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { getCulledZoom, type MapPosition, projectToLayer } from '@/domain/camera';
@@ -10,6 +11,7 @@ const CULLING_MARGIN = 240;
 
 interface MapItemProps extends MapPosition, ViewProps {
   camera: MapCamera;
+  ref?: Ref<View>;
 }
 
 /** Positions its top-left corner in a `MapLayer`. It is translated, never scaled. */

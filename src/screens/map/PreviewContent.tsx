@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -59,7 +60,10 @@ function NearbyTargets({ target, nearbyTargets, onSelect }: PreviewContentProps)
   );
 }
 
-export function PreviewContent(props: PreviewContentProps) {
+export function PreviewContent({
+  titleRef,
+  ...props
+}: PreviewContentProps & { titleRef: Ref<View> }) {
   const { species, kind } = props.target;
   const family = getFamily(species.familyId);
   const isLit = useIsLit(species.id);
@@ -73,9 +77,9 @@ export function PreviewContent(props: PreviewContentProps) {
           <Tag label={family.nameEn} colorHex={family.colorHex} />
           <IconButton icon="close" label="Close preview" onPress={props.onClose} />
         </View>
-        <AppText role="heading" variant="heading">
-          {species.nameEn}
-        </AppText>
+        <View ref={titleRef} accessible role="heading">
+          <AppText variant="heading">{species.nameEn}</AppText>
+        </View>
         <View style={styles.summary}>
           <View style={styles.facts}>
             <View style={styles.subtitle}>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { colors, durationsMs, radius, spacing } from '@/theme';
 
 import { PreviewContent, type PreviewContentProps } from './PreviewContent';
@@ -34,10 +35,12 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: PreviewSheetProps) {
   const { onClose, target } = contentProps;
   useBackButton(onClose);
+  const [titleRef, focusTitle] = useScreenReaderFocus();
   return (
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={`${target.species.nameEn} preview`}
       onAccessibilityEscape={onClose}
       exiting={FadeOut.duration(durationsMs.fade)}
@@ -50,6 +53,7 @@ export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: Pre
         enablePanDownToClose
         handleComponent={SheetHandle}
         backgroundComponent={SheetBackground}
+        onChange={(index) => index === 0 && focusTitle()}
         onClose={onClose}
       >
         <BottomSheetView
@@ -57,7 +61,7 @@ export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: Pre
           onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
           style={{ maxHeight: maxHeight - HANDLE_HEIGHT }}
         >
-          <PreviewContent {...contentProps} />
+          <PreviewContent titleRef={titleRef} {...contentProps} />
         </BottomSheetView>
       </BottomSheet>
     </Animated.View>

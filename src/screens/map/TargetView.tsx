@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -10,6 +10,7 @@ import { getMapBand } from '@/domain/depth';
 import { formatDepth, formatDepthBand, formatLength, formatLitState } from '@/domain/format';
 import type { Label } from '@/domain/labelLayout';
 import type { MapTarget } from '@/domain/mapTargets';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { useIsLit } from '@/hooks/useUserData';
 import { MIN_TOUCH_SIZE, radius } from '@/theme';
 
@@ -70,8 +71,12 @@ export const TargetView = memo(function TargetView(props: TargetViewProps) {
   const { species } = target;
   const { colorHex } = getFamily(species.familyId);
   const isLit = useIsLit(target.id);
+  const [ref, setFocus] = useScreenReaderFocus();
+  // Returns the screen reader to this target when its preview closes.
+  useEffect(() => (isSelected ? setFocus : undefined), [isSelected, setFocus]);
   return (
     <MapItem
+      ref={ref}
       camera={camera}
       mapX={target.mapX}
       mapY={target.mapY}

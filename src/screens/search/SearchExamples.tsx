@@ -5,6 +5,7 @@ import { ListCard } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
+import { getLanguageTag } from '@/domain/searchText';
 import { type TextVariant, spacing } from '@/theme';
 
 import { SearchIllustration } from './SearchIllustration';
@@ -33,6 +34,7 @@ export function SearchExamples({ onSelect }: { onSelect: (query: string) => void
             <Touchable
               key={kind}
               aria-label={`${kind}: try ${query}`}
+              accessibilityLanguage={getLanguageTag(query)}
               onPress={() => onSelect(query)}
               style={styles.row}
             >

@@ -7,7 +7,7 @@ import { getSpecies } from '@/data/catalog';
 import { formatLitState } from '@/domain/format';
 import type { SearchResult } from '@/domain/search';
 import type { NameField } from '@/domain/searchIndex';
-import { isChineseText } from '@/domain/searchText';
+import { getLanguageTag, isChineseText } from '@/domain/searchText';
 import { useIsLit } from '@/hooks/useUserData';
 import { colors, type TextVariant } from '@/theme';
 
@@ -63,7 +63,12 @@ export function SearchResultRow({
   const caption = FIELD_CAPTIONS[result.field];
   const label = `${species.nameEn}, ${formatLitState(isLit)}. ${caption} ${result.matchedText}`;
   return (
-    <SpeciesRow species={species} label={label} onPress={onPress}>
+    <SpeciesRow
+      species={species}
+      label={label}
+      accessibilityLanguage={getLanguageTag(result.matchedText)}
+      onPress={onPress}
+    >
       <AppText variant="bodyStrong">{species.nameEn}</AppText>
       <AppText variant="small" color="textSecondary">
         {caption}{' '}
