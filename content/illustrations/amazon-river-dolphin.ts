@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A heavy, pink river dolphin with a long beak, a bulging forehead, plump cheeks and large paddle-shaped flippers. It has a long, low ridge in place of a tall fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '996,322! 1026,291 1078,269 1142,264!7 1128,290 1117,318 1092,341!',
-      color: '#cf9c9f',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '304,379! 300,439 324,496 376,531!22 384,471 372,391!',
       color: '#d9a2a3',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,350!10 96,339 152,322!8 162,288 196,256 246,243 290,238 370,214 480,199 600,201 720,222 830,254 920,280 1000,307 1050,325 1096,341! 1044,350 990,364 910,385 810,402 690,421 560,429 430,422 330,404 260,388 200,370 150,363 96,367 41,372!10',
+        '38,350!10 96,339 152,322!8 162,288 196,256 246,243 290,238 370,214 480,199 600,201 720,222 830,253 920,276 1000,301 1050,321 1096,341! 1044,354 990,371 910,388 810,402 690,421 560,429 430,422 330,404 260,388 200,370 150,363 96,367 41,372!10',
       color: '#deadab',
       fins: {
         dorsalRidge: '466,202! 550,192 620,180 676,168!30 734,204 812,244 902,280! 680,254!',
-        nearFluke:
-          '976,315! 1046,326 1096,341 1130,360 1148,390 1162,426!8 1098,414 1046,387 1010,367 978,369 940,373!',
       },
+      flukes: { planform: 'triangular', notch: [1096, 341], chord: 94, lobeLength: 92, angle: 0 },
       contours: [
         { name: 'melon', shape: '172,307 194,270 246,259 256,290 216,312', height: 12, blur: 9 },
         { name: 'cheek', shape: '222,349 260,330 300,343 280,372 240,369', height: 8, blur: 8 },

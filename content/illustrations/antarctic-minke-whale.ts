@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A compact rorqual with a sharply pointed snout, a slate back, wavy pale grey flank patches, a tall curved dorsal fin and plain pale grey flippers with no white band.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1012,306! 1054,280 1100,262 1146,256!3 1126,280 1112,298 1094,312!',
-      color: '#4a5665',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '340,368! 360,416 412,456!5 396,410 380,368!',
       color: '#d5dee4',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '33,295!12 110,269 182,248 208,242 224,235!12 252,234 350,221 480,215 610,221 745,238 865,258 964,279 1040,300 1098,311! 1040,323 974,339 884,355 774,372 634,391 490,400 350,395 220,374 120,341 64,314',
+        '33,295!12 110,269 182,248 208,242 224,235!12 252,234 350,221 480,215 610,221 745,238 865,256 964,273 1040,295 1098,311! 1040,328 974,346 884,357 774,372 634,391 490,400 350,395 220,374 120,341 64,314',
       color: '#394452',
       fins: {
         dorsalFin: '660,228! 718,224 753,204 784,188 818,187!4 799,204 799,232 836,258! 750,270!',
-        nearFluke:
-          '1000,294! 1050,303 1098,311 1120,326 1142,350 1164,374!3 1112,364 1066,346 1032,327 1000,320!',
       },
+      flukes: { planform: 'slender', notch: [1098, 311], chord: 84, lobeLength: 82, angle: -2 },
       contours: [
         {
           name: 'lower lip',

@@ -4,25 +4,17 @@ export const drawing: Drawing = {
   description:
     'A very long, slate-brown beaked whale with a small head, a rounded forehead, a long beak whose lower jaw juts out to show the front teeth, a heavily scratched back and a small, rounded dorsal fin set far back.',
   parts: [
-    {
-      name: 'far fluke',
-      outline: '1006,296! 1040,271 1086,262 1140,257!3 1120,273 1112,288 1118,314!',
-      color: '#464749',
-      roundness: 0.35,
-      isFar: true,
-    },
     { name: 'front tooth', outline: '41,323! 45,308!3 54,321!', color: '#f1ead6', roundness: 0.6 },
     {
       name: 'body',
       outline:
-        '35,326 40,320 54,319! 58,311!6 84,307 112,300!9 122,274 152,254 210,244 310,229 440,219 580,218 720,228 850,248 960,271 1044,291 1104,304! 1044,319 965,336 860,356 730,381 590,395 450,397 320,386 220,367 150,347 90,338 44,333',
+        '35,326 40,320 54,319! 58,311!6 84,307 112,300!9 122,274 152,254 210,244 310,229 440,219 580,218 720,228 850,247 960,265 1044,286 1104,304! 1044,324 965,342 860,357 730,381 590,395 450,397 320,386 220,367 150,347 90,338 44,333',
       color: '#4d4946',
       fins: {
         dorsalFin:
           'M710 230C756 234 776 228 798 214C812 205 826 198 836 200C846 203 840 214 842 226C844 244 866 252 910 264L800 268Z',
-        nearFluke:
-          '990,284! 1056,293 1104,302 1126,317 1141,338 1163,362!3 1104,355 1054,341 1016,331 975,328!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 304], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'melon', shape: '122,294 140,266 182,262 190,294 154,306', height: 7, blur: 8 },
         {

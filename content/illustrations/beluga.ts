@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A stout, all-white whale with a small head, a rounded, bulging forehead, a distinct neck, broad paddle-shaped flippers and a low ridge in place of a dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1000,314! 1026,280 1070,256 1122,250!7 1128,278 1118,306 1090,324!',
-      color: '#dde3e6',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '246,370! 244,420 264,462 304,482!14 314,440 304,370!',
       color: '#dde3e6',
@@ -21,29 +14,23 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,329!10 54,313!6 45,288 62,254 104,236 158,234 204,228 280,212 390,192 510,187 630,201 750,232 860,270 960,297 1034,311 1092,323! 1034,339 960,354 860,378 740,414 600,440 460,445 330,426 230,392 170,370 100,358 58,344',
-      color: '#dbe0e2',
+        '40,336!14 47,318!8 39,284 60,242 110,220 170,218 222,218 290,207 390,192 510,187 630,201 750,232 860,268 960,291 1034,306 1092,323! 1034,344 960,360 860,380 740,414 600,440 460,445 330,426 236,400 176,384 108,371 62,355',
+      color: '#d2d8db',
       fins: {
         dorsalRidge: 'M400 194C460 186 510 181 560 184C620 188 690 210 770 241L580 240Z',
-        nearFluke:
-          '985,306! 1044,314 1092,323! 1128,336 1152,366 1156,404!7 1096,396 1046,372 1010,352 975,346!',
       },
+      flukes: { planform: 'convex', notch: [1092, 323], chord: 88, lobeLength: 90, angle: -4 },
       contours: [
-        { name: 'melon', shape: '52,288 76,250 130,248 150,284 104,306', height: 11, blur: 9 },
+        { name: 'melon', shape: '48,284 76,238 140,232 166,280 110,308', height: 14, blur: 10 },
         {
           name: 'neck crease',
-          shape: '190,236 208,236 226,300 212,372 196,366 206,300',
-          height: -5,
+          shape: '206,222 224,222 242,300 228,384 212,378 222,300',
+          height: -8,
           blur: 9,
         },
         { name: 'shoulder', shape: '250,250 340,226 380,300 320,360 256,330', height: 7, blur: 18 },
-        {
-          name: 'flank blubber fold',
-          shape: '360,384! 580,378 840,342! 590,402',
-          height: 5,
-          blur: 13,
-        },
-        { name: 'upper lip', shape: '50,320 90,314 130,312! 90,326', height: 3, blur: 3 },
+        { name: 'blubber fold', shape: '350,368! 580,364 860,334! 590,392', height: 8, blur: 11 },
+        { name: 'back muscle', shape: '400,240! 620,240 900,304! 620,296', height: 9, blur: 18 },
       ],
       markings: [
         {
@@ -75,7 +62,7 @@ export const drawing: Drawing = {
         {
           kind: 'stroke',
           name: 'dusky fluke edge',
-          line: '1094,323 1128,336 1152,366 1156,402',
+          line: ['1052,252 1084,280 1094,318', '1098,326 1134,362 1130,408'],
           color: '#8e99a3',
           width: 8,
           blur: 2,
@@ -83,44 +70,55 @@ export const drawing: Drawing = {
         },
         {
           kind: 'groove',
-          name: 'neck fold',
-          line: '214,312 214,344 204,374',
-          width: 2.4,
-          color: '#aab5bd',
+          name: 'neck folds',
+          line: ['220,280 228,330 216,382', '244,306 248,346 240,388'],
+          width: 3,
+          color: '#9ba8b2',
+          opacity: 0.55,
+          blur: 1.4,
+        },
+        {
+          kind: 'stroke',
+          name: 'fold shadow',
+          line: '380,398 590,402 840,350',
+          width: 12,
+          color: '#93a2af',
+          blur: 7,
+          opacity: 0.24,
+        },
+        {
+          kind: 'groove',
+          name: 'melon crease',
+          line: '46,318 70,319 100,314',
+          width: 2.2,
+          taper: 'end',
+          color: '#8d99a3',
           opacity: 0.5,
           blur: 1,
         },
         {
           kind: 'groove',
-          name: 'melon crease',
-          line: '51,314 70,314 92,311',
-          width: 2.2,
-          taper: 'end',
-          color: '#8d99a3',
-        },
-        {
-          kind: 'groove',
           name: 'mouth',
-          line: '41,330 76,331 110,328 134,322',
-          width: 2.6,
+          line: '42,337 80,341 120,338 150,329',
+          width: 2.4,
           taper: 'end',
           color: '#56616c',
         },
         {
           kind: 'groove',
           name: 'blowhole',
-          line: '156,239 166,241 177,238',
+          line: '166,224 176,226 187,223',
           width: 2.6,
           color: '#77838e',
         },
-        { kind: 'eye', name: 'eye', center: [156, 307], radius: 4.8 },
+        { kind: 'eye', name: 'eye', center: [174, 313], radius: 5.2 },
       ],
     },
     {
       name: 'near flipper',
       outline:
         'M262 344C254 410 290 476 350 488C372 492 392 488 398 478C402 470 390 462 382 446C366 412 334 392 320 340Z',
-      color: '#dbe0e2',
+      color: '#d2d8db',
       roundness: 0.4,
       rootFade: { opaque: [300, 394], transparent: [288, 352] },
       markings: [

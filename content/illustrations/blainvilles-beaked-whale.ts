@@ -6,23 +6,15 @@ export const drawing: Drawing = {
     'A grey-brown beaked whale with a flat forehead and a steeply arched lower jaw, topped by a tusk that rises above the head. Pale oval spots and long scars cover its body.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,306! 1040,281 1086,268 1138,263!3 1120,279 1112,298 1118,324!',
-      color: '#4b4e55',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'body',
       outline:
-        '37,326 44,316 72,307 120,296 170,279 230,255 320,228 440,210 570,207 700,220 830,249 950,280 1040,300 1104,314! 1040,330 960,348 850,375 720,404 580,420 450,419 330,402 230,378 150,360 80,346 46,337',
+        '37,326 44,316 72,307 120,294 170,274 230,255 320,228 440,210 570,207 700,220 830,249 950,275 1040,295 1104,314! 1040,335 960,354 850,376 720,404 580,420 450,419 330,402 230,378 150,360 80,346 46,337',
       color: '#5a5b60',
       fins: {
         dorsalFin:
           'M640 215C700 220 722 210 748 194C766 182 784 174 798 172C804 172 805 176 802 181C793 198 792 216 802 230C810 241 832 250 870 263L740 266Z',
-        nearFluke:
-          '990,294! 1056,303 1104,312 1126,327 1141,350 1163,377!3 1104,370 1054,353 1016,341 975,338!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 314], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'flipper pocket', shape: '320,346 380,354 424,386 366,382', height: -3, blur: 7 },
       ],
@@ -57,25 +49,18 @@ export const drawing: Drawing = {
         {
           kind: 'scars',
           name: 'tusk scars',
-          region: '260,256 480,220 720,240 700,320 460,330 280,310',
-          count: 24,
-          length: [50, 130],
+          region: '270,262 480,226 760,246 740,330 460,350 280,316',
+          count: 8,
+          length: [70, 150],
           color: '#dfe0dd',
-          width: 1.7,
-          spread: 28,
-          opacity: 0.55,
+          width: 1.5,
+          spread: 14,
+          opacity: 0.42,
+          lineCount: 2,
+          angle: 4,
+          seed: 3,
         },
-        {
-          kind: 'scars',
-          name: 'tangled nape scars',
-          region: '250,256 400,218 620,214 600,262 400,272',
-          count: 44,
-          length: [24, 70],
-          color: '#dfe0dd',
-          width: 1.3,
-          spread: 36,
-          opacity: 0.45,
-        },
+
         {
           kind: 'spots',
           name: 'shark bite scars',
@@ -101,14 +86,14 @@ export const drawing: Drawing = {
     },
     {
       name: 'tusk',
-      outline: '128,290! 126,270 126,253!4 144,264 158,290!',
-      color: '#e4dac2',
+      outline: '126,298! 127,280 133,264!6 150,272 164,298!',
+      color: '#d6ccb4',
       roundness: 0.6,
       markings: [
         {
           kind: 'patch',
           name: 'stained base',
-          shape: '110,272! 170,268! 170,296! 110,296!',
+          shape: '110,278! 170,276! 170,300! 110,300!',
           color: '#8a6f55',
           blur: 4,
           opacity: 0.7,
@@ -118,10 +103,10 @@ export const drawing: Drawing = {
     {
       name: 'arched lower jaw',
       outline:
-        '35,329 42,324 72,322 98,314 116,292 140,277 168,282 190,303 210,320 250,340! 240,380! 150,361 80,347 44,338',
-      color: '#8e8e8d',
-      roundness: 0.6,
-      rootFade: { opaque: [176, 330], transparent: [232, 346] },
+        '35,329 42,324 70,322 94,315 112,299 130,285 152,282 175,293 195,311 217,322 260,336! 250,382! 150,361 80,347 44,338',
+      color: '#85868a',
+      roundness: 0.75,
+      rootFade: { opaque: [160, 330], transparent: [240, 346] },
       markings: [
         {
           kind: 'patch',
@@ -129,13 +114,13 @@ export const drawing: Drawing = {
           shape: '90,300 130,250 190,280 200,316 146,296',
           color: '#5d5e62',
           blur: 9,
-          opacity: 0.7,
+          opacity: 0.35,
         },
         {
           kind: 'groove',
           name: 'mouth',
-          line: '40,325 72,323 98,315 117,293 140,278 167,283 189,304 210,321',
-          width: 4,
+          line: '40,325 70,323 94,316 112,300 130,286 152,283 174,294 194,312 216,323',
+          width: 3,
           taper: 'end',
         },
         {

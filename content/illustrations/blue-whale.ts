@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A very long, slender, mottled blue-grey whale with a broad, flat head, slim pointed flippers and a tiny dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1020,300! 1056,278 1100,264 1148,262!3 1126,278 1112,294 1096,306!',
-      color: '#7b9ab5',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '352,350! 372,392 420,428!8 404,390 390,350!',
       color: '#b4c6d4',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '33,289!26 100,273 170,261 206,254 230,243!14 258,246 340,237 470,231 620,235 760,247 880,261 970,275 1040,293 1100,305! 1044,315 980,329 890,341 780,353 640,370 490,383 350,384 220,371 120,347 60,319',
+        '33,289!26 100,273 170,261 206,254 230,243!14 258,246 340,237 470,231 620,235 760,247 880,260 970,271 1040,290 1100,305! 1044,318 980,333 890,342 780,353 640,370 490,383 350,384 220,371 120,347 60,319',
       color: '#5e82a3',
       fins: {
         dorsalFin: '830,260! 862,257 882,250 899,247!3 895,257 904,268 920,276! 870,285!',
-        nearFluke:
-          '1000,290! 1050,296 1100,305 1124,320 1142,340 1164,358!3 1114,353 1068,336 1036,318 1000,312!',
       },
+      flukes: { planform: 'slender', notch: [1100, 305], chord: 76, lobeLength: 74, angle: -2 },
       contours: [
         {
           name: 'lower lip',

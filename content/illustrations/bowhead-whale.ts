@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A massive black whale with no dorsal fin, an enormous bowed head with a dip behind the blowholes, a white chin with black spots and a pale band round its tail stock.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '996,306! 1034,268 1088,244 1152,240!3 1124,262 1112,296 1088,314!',
-      color: '#333d4c',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '410,410! 414,462 456,510!18 472,462 468,410!',
       color: '#333d4c',
@@ -22,11 +15,14 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '48,314! 54,292 84,256 146,208 222,172 274,153 312,147 356,166 410,185 476,180 570,174 680,188 780,217 872,251 954,278 1026,297 1092,312! 1026,329 954,349 870,377 770,409 650,436 520,447 390,444 260,436 150,420 76,390 42,348 41,326',
+        '48,314! 54,292 84,256 146,208 214,174 270,158 318,157 366,171 418,183 484,180 570,174 680,188 780,217 872,249 954,272 1026,292 1092,312! 1026,334 954,355 870,379 770,409 650,436 520,447 390,444 260,436 150,420 76,390 42,348 41,326',
       color: '#212a36',
-      fins: {
-        nearFluke:
-          '982,293! 1040,302 1092,312 1120,332 1136,366 1164,398!3 1098,388 1048,360 1014,332 982,324!',
+      flukes: {
+        planform: 'triangular',
+        notch: [1092, 312],
+        chord: 112,
+        lobeLength: 122,
+        angle: -4,
       },
       contours: [
         {
@@ -48,10 +44,12 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'white chin',
-          shape: '30,330! 68,300 106,273! 126,306 156,340 176,380 214,440! 30,420!',
+          shape: '20,330! 62,305 104,270! 128,296 158,330 176,372 214,410 250,450! 20,420!',
           color: '#f0f2ee',
-          roughness: 9,
-          grain: 24,
+          roughness: 7,
+          grain: 50,
+          blur: 6,
+          clip: '20,330! 44,319! 92,281 150,244 222,215! 300,460! 20,460!',
         },
         {
           kind: 'patch',
@@ -72,19 +70,29 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'pale tail band',
-          shape: '950,270! 1030,290! 1046,316 1024,344! 940,360! 962,314',
+          shape: '880,318! 950,298 1000,290 1036,310 1000,338 950,342',
+          color: '#b4bec6',
+          blur: 17,
+          opacity: 0.75,
+        },
+        {
+          kind: 'mottling',
+          name: 'tail band mottling',
+          region: '870,300 960,274 1040,304 960,350',
           color: '#c5ced4',
-          blur: 11,
-          roughness: 18,
-          opacity: 0.8,
+          size: 16,
+          coverage: 0.4,
+          softness: 1,
+          feather: 18,
+          opacity: 0.3,
         },
         {
           kind: 'baleen',
           name: 'baleen',
-          gumLine: '66,292 128,243 206,203 282,190 340,224',
-          fringeLine: '66,299 130,255 208,218 280,207 340,228',
-          count: 70,
-          color: '#4b4a47',
+          gumLine: '84,281 136,243 206,209 280,199 330,224',
+          fringeLine: '84,285 138,250 208,218 280,208 330,228',
+          count: 56,
+          color: '#2b323b',
         },
         {
           kind: 'groove',
@@ -111,13 +119,13 @@ export const drawing: Drawing = {
           color: '#dde3e6',
           opacity: 0.6,
         },
-        { kind: 'groove', name: 'blowhole', line: '304,155 318,158 332,166', width: 3.4 },
+        { kind: 'groove', name: 'blowhole', line: '304,164 318,166 332,172', width: 3.4 },
         { kind: 'eye', name: 'eye', center: [404, 343], radius: 5.6 },
       ],
     },
     {
       name: 'near flipper',
-      outline: '440,366! 450,422 492,476 570,512!22 556,456 526,406 500,360!',
+      outline: 'M436 360C440 430 484 494 552 512C572 516 578 506 572 488C558 446 524 410 506 356Z',
       color: '#212a36',
       roundness: 0.38,
       rootFade: { transparent: [470, 368], opaque: [482, 398] },

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A sleek, smoky grey whale with three parallel ridges on top of its head, a creamy throat with long pleats and a strongly curved, pointed dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1020,298! 1054,274 1098,259 1146,258!3 1126,273 1114,292 1096,304!',
-      color: '#4b5560',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '350,356! 368,394 408,420!5 396,388 384,356!',
       color: '#5d6873',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '34,300!16 100,272 170,254 214,246 236,240!12 264,241 350,233 480,230 620,235 760,247 880,261 970,276 1042,293 1100,303! 1044,313 980,327 890,341 780,356 640,375 490,387 350,387 220,374 120,348 64,322',
+        '34,300!16 100,272 170,254 214,246 236,240!12 264,241 350,233 480,230 620,235 760,247 880,260 970,272 1042,290 1100,303! 1044,316 980,331 890,342 780,356 640,375 490,387 350,387 220,374 120,348 64,322',
       color: '#444d57',
       fins: {
         dorsalFin: '720,249! 758,242 784,220 808,209 834,208!3 815,223 815,244 844,261! 780,275!',
-        nearFluke:
-          '1000,288! 1050,295 1100,303 1126,316 1142,338 1164,357!3 1114,353 1068,336 1036,317 1000,311!',
       },
+      flukes: { planform: 'slender', notch: [1100, 303], chord: 76, lobeLength: 74, angle: -2 },
       contours: [
         {
           name: 'lower lip',
@@ -70,23 +62,24 @@ export const drawing: Drawing = {
         {
           kind: 'ridge',
           name: 'three rostral ridges',
-          line: ['62,288 140,265 232,248', '68,291 146,272 236,259', '76,294 152,280 236,270'],
-          width: 4.5,
+          line: ['104,273 166,257 226,247', '112,275 170,262 230,254', '122,277 176,267 232,262'],
+          width: 3.4,
+          opacity: 0.55,
         },
         {
           kind: 'stroke',
           name: 'pale ridge crests',
-          line: ['62,287 140,264 232,247', '68,290 146,271 236,258', '76,293 152,279 236,269'],
-          width: 2.6,
+          line: ['104,272 166,256 226,246', '112,274 170,261 230,253', '122,276 176,266 232,261'],
+          width: 2.2,
           color: '#aab6c0',
           blur: 0.6,
-          opacity: 0.85,
+          opacity: 0.8,
         },
         {
           kind: 'groove',
           name: 'mouth',
           line: '40,301 110,295 200,289 248,294 276,306 300,312',
-          width: 2.8,
+          width: 3.4,
           taper: 'end',
         },
         { kind: 'groove', name: 'blowhole', line: '238,245 250,246 262,245', width: 2.2 },

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, stocky dolphin with a white body and a sharply defined black head, flippers and tail. Black also runs from its low, rounded fin back to the flukes.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,319! 1038,290 1086,273 1144,275!10 1122,293 1112,317 1092,336!',
-      color: '#28303a',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '240,386! 242,434 264,474 298,488 310,462 302,396!',
       color: '#28303a',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '33,336!24 64,299 116,259 196,224 306,194 450,181 600,189 740,217 860,257 950,288 1020,311 1098,336! 1040,344 980,357 900,379 800,404 670,432 520,445 380,440 260,418 160,388 84,362',
+        '33,336!24 64,299 116,259 196,224 306,194 450,181 600,189 740,217 860,255 950,283 1020,305 1098,336! 1040,349 980,364 900,382 800,404 670,432 520,445 380,440 260,418 160,388 84,362',
       color: '#eef3f6',
       fins: {
         dorsalFin:
           '464,183! 510,179 548,170 596,143 652,122 698,129 710,157 702,187 708,196 746,217 798,237! 620,233!',
-        nearFluke:
-          '984,312! 1046,323 1098,336 1125,353 1141,379 1165,406!11 1102,401 1054,378 1018,357 986,357 948,362!',
       },
+      flukes: { planform: 'rounded', notch: [1098, 336], chord: 88, lobeLength: 84, angle: 3 },
       contours: [
         {
           name: 'back muscle',

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, compact rorqual with a sharply pointed snout, a dark back, a white belly, a tall curved dorsal fin and a brilliant white band across each flipper.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1008,300! 1044,272 1092,254 1146,253!3 1124,269 1112,292 1092,306!',
-      color: '#3b4654',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '332,370! 350,418 398,456!5 386,412 374,370!',
       color: '#e6edf1',
@@ -30,13 +23,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '34,302!12 110,272 176,250 200,243 216,236!12 244,234 340,218 470,210 600,215 740,233 860,253 960,273 1036,294 1096,305! 1036,317 970,335 880,354 770,375 630,396 490,405 350,399 220,378 120,346 64,320',
+        '34,302!12 110,272 176,250 200,243 216,236!12 244,234 340,218 470,210 600,215 740,233 860,251 960,267 1036,289 1096,305! 1036,322 970,342 880,356 770,375 630,396 490,405 350,399 220,378 120,346 64,320',
       color: '#2b3441',
       fins: {
         dorsalFin: '644,222! 704,218 742,200 774,186 806,184!4 787,202 788,228 826,252! 740,265!',
-        nearFluke:
-          '996,288! 1046,296 1096,305 1122,320 1140,345 1164,368!3 1108,362 1060,342 1028,321 996,314!',
       },
+      flukes: { planform: 'slender', notch: [1096, 305], chord: 84, lobeLength: 82, angle: -3 },
       contours: [
         {
           name: 'lower lip',

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A robust, rusty-brown beaked whale with a white head and nape, a sloping forehead, a stubby beak with two small teeth at its tip, many pale scars and a small dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,302! 1040,277 1086,261 1140,256!3 1120,272 1112,294 1118,320!',
-      color: '#67564c',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far tusk',
       outline: '46,318! 47,302!3 56,314!',
       color: '#f1ead6',
@@ -23,14 +16,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,326 43,317 58,309 78,297 104,274 150,250 230,227 340,208 470,200 600,205 730,223 850,251 960,279 1040,296 1104,310! 1040,326 965,343 860,368 730,399 590,418 450,422 320,410 210,386 130,364 72,350 46,339',
+        '38,326 43,317 58,309 78,297 104,274 150,250 230,227 340,208 470,200 600,205 730,223 850,250 960,273 1040,291 1104,310! 1040,331 965,349 860,369 730,399 590,418 450,422 320,410 210,386 130,364 72,350 46,339',
       color: '#78655a',
       fins: {
         dorsalFin:
           'M660 215C720 222 744 212 770 194C788 182 806 174 822 174C828 174 828 178 824 183C812 200 810 218 820 232C828 244 850 252 890 265L760 266Z',
-        nearFluke:
-          '990,290! 1056,299 1104,308 1126,323 1141,348 1164,376!3 1104,369 1054,351 1016,337 975,334!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 310], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'melon', shape: '92,300 130,268 190,260 180,298 130,310', height: 6, blur: 9 },
         { name: 'flipper pocket', shape: '290,346 350,352 400,384 340,382', height: -3, blur: 7 },

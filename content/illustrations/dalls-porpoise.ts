@@ -5,24 +5,6 @@ export const drawing: Drawing = {
     'A thickset black porpoise with a tiny head, a large white flank patch and a deep tail stock. Its triangular fin and its flukes are frosted with white.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1018,304! 1046,278 1090,262 1136,262!7 1130,284 1118,306 1098,322!',
-      color: '#28303a',
-      roundness: 0.35,
-      isFar: true,
-      markings: [
-        {
-          kind: 'stroke',
-          name: 'white frosting',
-          line: '1134,260 1129,284 1114,310',
-          color: '#eef3f6',
-          width: 22,
-          blur: 4,
-          taper: 'none',
-        },
-      ],
-    },
-    {
       name: 'far flipper',
       outline: '186,376! 188,416 208,452 240,470!12 242,432 236,390!',
       color: '#28303a',
@@ -32,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '34,336!20 56,304 106,264 184,220 290,184 420,170 560,178 690,201 800,223 890,244 960,269 1030,298 1102,321! 1036,336 970,360 900,387 810,406 690,432 540,453 390,451 260,425 160,391 84,362',
+        '34,336!20 56,304 106,264 184,220 290,184 420,170 560,178 690,201 800,223 890,242 960,263 1030,293 1102,321! 1036,341 970,366 900,390 810,406 690,432 540,453 390,451 260,425 160,391 84,362',
       color: '#181d25',
       fins: {
         dorsalFin:
           '362,175! 408,168 446,157 486,126 540,84!28 568,124 598,164 636,188 688,203! 530,220!',
-        nearFluke:
-          '998,298! 1054,309 1102,321 1134,335 1154,360 1162,388!8 1108,383 1062,361 1028,338 998,328!',
       },
+      flukes: { planform: 'rounded', notch: [1102, 321], chord: 88, lobeLength: 84, angle: 0 },
       contours: [
         {
           name: 'back muscle',
@@ -68,11 +49,11 @@ export const drawing: Drawing = {
         {
           kind: 'stroke',
           name: 'frosted fluke',
-          line: '1110,322 1136,338 1153,362 1160,390',
+          line: '1086,250 1092,290 1108,322 1140,360 1174,402',
           color: '#eef3f6',
-          width: 26,
+          width: 24,
           blur: 4,
-          taper: 'start',
+          taper: 'none',
         },
         { kind: 'groove', name: 'mouth', line: '40,335 78,334 116,329', width: 2.8, taper: 'end' },
         { kind: 'eye', name: 'eye', center: [138, 308], radius: 6.5 },

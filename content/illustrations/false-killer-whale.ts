@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A long, slender, all-black whale with a tapering, rounded head that overhangs the lower jaw, a curved dorsal fin at mid-back and flippers with an elbow-like hump on the leading edge.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1012,300! 1044,274 1088,258 1140,257!3 1122,273 1112,295 1094,309!',
-      color: '#27303b',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline:
         'M200 350C196 374 194 392 204 404C214 414 228 414 238 422C246 428 252 440 262 440C270 438 262 400 240 350Z',
@@ -22,14 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,304 50,279 96,256 180,236 300,220 440,214 580,218 720,234 860,260 970,282 1040,296 1098,308! 1040,321 975,334 860,355 720,372 570,388 420,393 280,382 170,362 94,343 58,330!8 56,324! 44,318',
+        '38,304 50,279 96,256 180,236 300,220 440,214 580,218 720,234 860,258 970,275 1040,291 1098,308! 1040,326 975,341 860,357 720,372 570,388 420,393 280,382 170,362 94,343 58,330!8 56,324! 44,318',
       color: '#1e252e',
       fins: {
         dorsalFin:
           'M430 217C490 216 514 200 542 174C568 150 600 132 626 132C642 132 644 142 636 152C620 170 616 190 626 206C636 220 660 228 710 236L570 260Z',
-        nearFluke:
-          '995,292! 1050,299 1098,308 1124,323 1140,347 1162,370!3 1106,365 1056,346 1020,331 985,326!',
       },
+      flukes: { planform: 'slender', notch: [1098, 308], chord: 84, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'melon', shape: '48,300 90,270 160,262 150,300 90,314', height: 5, blur: 9 },
         {

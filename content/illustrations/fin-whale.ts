@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A long, sleek whale, dark grey above and white below, with a pointed head, pale chevrons behind the blowholes and a backswept dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1022,304! 1058,282 1102,268 1148,268!3 1128,281 1116,299 1098,311!',
-      color: '#4d545e',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '338,350! 356,384 396,410!6 384,380 372,350!',
       color: '#dfe7ec',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '34,296!14 110,276 180,262 210,256 228,250!12 254,251 340,242 470,237 620,241 760,252 880,265 970,280 1042,299 1102,310! 1044,319 980,330 890,339 780,349 640,364 490,375 350,375 220,362 120,338 64,314',
+        '34,296!14 110,276 180,262 210,256 228,250!12 254,251 340,242 470,237 620,241 760,252 880,264 970,276 1042,296 1102,310! 1044,322 980,334 890,340 780,349 640,364 490,375 350,375 220,362 120,338 64,314',
       color: '#40464f',
       fins: {
         dorsalFin: '750,255! 800,252 840,240 880,231!4 866,245 866,260 892,271! 830,285!',
-        nearFluke:
-          '1000,294! 1050,301 1102,310 1126,322 1142,343 1164,362!3 1116,356 1070,340 1038,323 1000,316!',
       },
+      flukes: { planform: 'slender', notch: [1102, 310], chord: 76, lobeLength: 74, angle: -1 },
       contours: [
         {
           name: 'lower lip',
@@ -89,8 +81,8 @@ export const drawing: Drawing = {
         {
           kind: 'stroke',
           name: 'white fluke edge',
-          line: '1036,323 1070,341 1116,357 1162,363',
-          width: 6,
+          line: '1040,322 1076,346 1116,365 1160,377',
+          width: 5,
           color: '#e6edf1',
           blur: 1.2,
         },

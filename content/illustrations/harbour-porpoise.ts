@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, rotund porpoise with a blunt, beakless head and a low triangular fin. Its dark grey back fades through grey sides to a white belly, and a dark line joins mouth and flipper.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1010,315! 1042,290 1088,273 1140,272!6 1122,290 1113,313 1094,332!',
-      color: '#3b444f',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '226,380! 230,421 252,455 286,471!16 286,435 276,389!',
       color: '#3b444f',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '36,340!20 52,304 98,266 176,228 290,199 430,186 580,192 720,219 850,258 950,288 1020,308 1100,332! 1040,340 980,352 900,371 800,394 670,422 520,438 380,435 250,415 150,389 80,367',
+        '36,340!20 52,304 98,266 176,228 290,199 430,186 580,192 720,219 850,257 950,283 1020,302 1100,332! 1040,345 980,359 900,374 800,394 670,422 520,438 380,435 250,415 150,389 80,367',
       color: '#363d46',
       fins: {
         dorsalFin:
           '426,188! 472,184 510,174 566,152 626,121!20 642,161 672,195 710,214 762,233! 600,236!',
-        nearFluke:
-          '988,310! 1050,321 1100,332 1127,348 1141,372 1162,396!7 1106,391 1058,370 1022,351 990,351 952,354!',
       },
+      flukes: { planform: 'rounded', notch: [1100, 332], chord: 88, lobeLength: 84, angle: 2 },
       contours: [
         {
           name: 'back muscle',

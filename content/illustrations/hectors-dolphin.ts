@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, stocky, pale grey dolphin with a rounded black fin, a black mask and black flippers. A finger of white reaches from its belly up its flank.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1004,301! 1034,271 1084,250 1148,254!9 1120,271 1109,295 1092,316!',
-      color: '#28303a',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '246,387! 248,437 272,479 308,493 318,467 308,397!',
       color: '#28303a',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '33,342!24 66,306 120,266 200,231 310,201 450,187 600,194 740,216 860,249 950,274 1020,293 1098,316! 1040,324 980,338 900,362 800,391 670,424 520,441 380,436 260,416 160,389 84,366',
+        '33,342!24 66,306 120,266 200,231 310,201 450,187 600,194 740,216 860,247 950,269 1020,287 1098,316! 1040,329 980,345 900,365 800,391 670,424 520,441 380,436 260,416 160,389 84,366',
       color: '#a5afb7',
       fins: {
         dorsalFin:
           '456,189! 502,185 540,172 576,138 624,109 676,106 702,136 692,170 684,196 704,216! 600,236!',
-        nearFluke:
-          '982,295! 1046,304 1098,316 1122,333 1138,360 1166,386!10 1102,382 1052,358 1016,338 984,338 946,344!',
       },
+      flukes: { planform: 'rounded', notch: [1098, 316], chord: 88, lobeLength: 84, angle: 1 },
       contours: [
         {
           name: 'back muscle',

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A robust pink-white dolphin flecked with grey, with a long, slender beak, rounded flippers and a low, triangular dorsal fin on a long, raised base.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1004,320! 1036,290 1082,272 1138,271!7 1121,289 1111,313 1090,329!',
-      color: '#f0cfd0',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '296,374! 300,416 324,450 360,466!16 354,420 346,374!',
       color: '#f0cfd0',
@@ -22,14 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '37,335 44,328 80,322 130,312!16 152,286 194,259 270,233 370,213 490,203 620,211 740,234 850,263 950,294 1034,314 1094,328! 1034,343 960,358 860,380 730,401 590,417 460,421 340,409 244,385 166,360 100,350 46,343',
+        '37,335 44,328 80,322 130,312!16 152,286 194,259 270,233 370,213 490,203 620,211 740,234 850,262 950,288 1034,309 1094,328! 1034,348 960,364 860,382 730,401 590,417 460,421 340,409 244,385 166,360 100,350 46,343',
       color: '#dcc7c8',
       fins: {
         dorsalFin:
           'M370 216C450 202 500 192 544 172C580 158 616 142 646 141C658 141 659 147 656 155C652 176 668 192 700 207C740 226 790 244 840 264L590 260Z',
-        nearFluke:
-          '990,308! 1044,318 1094,328 1124,343 1141,368 1161,395!8 1100,390 1050,369 1014,353 980,348!',
       },
+      flukes: { planform: 'rounded', notch: [1094, 328], chord: 88, lobeLength: 84, angle: -2 },
       contours: [
         { name: 'melon', shape: '146,306 184,274 240,264 236,300 190,314', height: 6, blur: 9 },
         { name: 'dorsal hump', shape: '450,216 600,186 740,240 600,250', height: 7, blur: 14 },

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A black whale with a round, bulbous forehead, a low, broad, swept-back dorsal fin set far forward, a pale anchor on the throat and very long, sickle-shaped flippers bent at an elbow.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1012,292! 1044,264 1090,246 1146,244!3 1124,262 1113,287 1094,302!',
-      color: '#27303b',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '196,350! 198,410 216,452 258,484 316,502!4 268,462 244,420 240,350!',
       color: '#222a34',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '36,274 52,230 104,202 190,191 310,186 440,188 580,200 720,217 850,236 950,259 1030,283 1098,300! 1036,315 960,337 860,360 730,374 580,390 420,398 280,390 170,368 90,344 45,322!9 47,311!6 39,295',
+        '36,274 52,230 104,202 190,191 310,186 440,188 580,200 720,217 850,235 950,254 1030,278 1098,300! 1036,320 960,343 860,362 730,374 580,390 420,398 280,390 170,368 90,344 45,322!9 47,311!6 39,295',
       color: '#191f27',
       fins: {
         dorsalFin:
           'M250 190C320 186 350 168 390 146C430 122 480 108 520 118C544 124 560 140 556 148C552 154 536 148 524 156C510 166 514 184 534 192C554 199 580 202 620 208L430 240Z',
-        nearFluke:
-          '1000,280! 1050,290 1098,300 1125,316 1141,342 1164,368!3 1104,361 1056,340 1024,324 990,320!',
       },
+      flukes: { planform: 'swept', notch: [1098, 300], chord: 88, lobeLength: 86, angle: -2 },
       contours: [
         { name: 'melon', shape: '46,274 80,222 146,220 160,270 100,300', height: 9, blur: 11 },
         {

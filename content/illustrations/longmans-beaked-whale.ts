@@ -6,23 +6,15 @@ export const drawing: Drawing = {
     'A grey-brown beaked whale with a pale, rounded forehead, a dark upper beak, a dark band from the blowhole to the flipper, pale flanks and a tall, dolphin-like dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,307! 1040,282 1086,269 1138,264!3 1120,280 1112,299 1118,325!',
-      color: '#54504d',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'body',
       outline:
-        '37,333 44,325 70,318 108,308!10 122,280 156,251 214,236 310,223 430,214 560,213 690,225 820,251 946,282 1040,302 1104,315! 1040,330 960,346 850,369 720,394 580,409 440,411 320,400 220,378 140,355 80,346 44,340',
+        '37,333 44,325 70,318 108,308!10 122,280 156,251 214,236 310,223 430,214 560,213 690,225 820,251 946,277 1040,297 1104,315! 1040,335 960,352 850,370 720,394 580,409 440,411 320,400 220,378 140,355 80,346 44,340',
       color: '#84796e',
       fins: {
         dorsalFin:
           'M600 217C664 220 690 204 718 180C744 156 774 140 802 140C810 140 810 144 805 150C786 174 778 202 788 222C796 239 820 251 866 265L720 268Z',
-        nearFluke:
-          '990,295! 1056,304 1104,313 1126,328 1141,351 1163,378!3 1104,371 1054,354 1016,342 975,339!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 315], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'melon', shape: '122,302 146,266 196,256 204,294 160,312', height: 8, blur: 9 },
       ],

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A slim, charcoal-grey dolphin with a tapering, beakless head, white lips, a dark face mask, pointed flippers and a dark cape that dips low beneath the tall, curved dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1008,314! 1040,284 1088,265 1144,263!3 1123,281 1112,306 1092,322!',
-      color: '#303842',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '234,360! 240,410 268,450 312,476!3 290,424 280,360!',
       color: '#29313a',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '37,318!18 54,288 100,256 180,230 300,210 440,202 580,208 720,230 850,262 960,292 1036,308 1096,321! 1036,335 966,347 880,368 800,386 720,394 580,409 430,414 290,402 176,378 90,353 52,338',
+        '37,318!18 54,288 100,256 180,230 300,210 440,202 580,208 720,230 850,261 960,286 1036,303 1096,321! 1036,340 966,353 880,370 800,386 720,394 580,409 430,414 290,402 176,378 90,353 52,338',
       color: '#3d4651',
       fins: {
         dorsalFin:
           'M410 205C470 202 500 186 532 156C564 124 606 98 648 96C656 96 657 100 652 105C628 130 616 160 626 186C636 210 664 221 716 232L560 256Z',
-        nearFluke:
-          '990,304! 1046,311 1096,321 1124,337 1140,363 1163,389!3 1102,382 1052,361 1016,345 980,340!',
       },
+      flukes: { planform: 'swept', notch: [1096, 321], chord: 88, lobeLength: 86, angle: -2 },
       contours: [
         { name: 'melon', shape: '56,304 104,266 170,258 150,300 96,314', height: 5, blur: 9 },
         {

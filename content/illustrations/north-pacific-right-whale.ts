@@ -6,15 +6,8 @@ export const drawing: Drawing = {
     'A huge, very deep-bodied black whale with no dorsal fin, an arched mouth, yellowish callosities, broad flippers and a small white patch at the navel.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '998,290! 1032,252 1084,226 1150,220!3 1124,244 1114,278 1090,297!',
-      color: '#303b4b',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
-      outline: '372,420! 372,474 406,526!14 446,490!20 444,420!',
+      outline: '372,420! 372,474 410,528!26 440,488 440,420!',
       color: '#303b4b',
       roundness: 0.4,
       isFar: true,
@@ -22,11 +15,14 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '49,302! 54,278 82,246 138,208 210,180 264,167 298,161 340,166 420,157 530,154 650,168 765,198 870,233 956,260 1028,280 1094,295! 1028,313 958,338 872,374 765,415 640,446 505,458 370,450 246,436 142,415 74,384 42,340 41,316',
+        '49,302! 54,278 82,246 138,208 210,180 264,167 298,161 340,166 420,157 530,154 650,168 765,198 870,231 956,254 1028,275 1094,295! 1028,318 958,344 872,376 765,415 640,446 505,458 370,450 246,436 142,415 74,384 42,340 41,316',
       color: '#232d3a',
-      fins: {
-        nearFluke:
-          '984,276! 1042,285 1094,295 1122,314 1138,348 1164,382!3 1100,372 1048,344 1016,316 984,310!',
+      flukes: {
+        planform: 'triangular',
+        notch: [1094, 295],
+        chord: 112,
+        lobeLength: 122,
+        angle: -5,
       },
       contours: [
         {
@@ -47,10 +43,11 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'navel patch',
-          shape: '620,460! 636,424 672,408 706,412 730,436!',
-          color: '#eef3f6',
-          roughness: 12,
-          grain: 22,
+          shape: '580,466! 620,432 676,414 730,412 770,424!',
+          color: '#dfe5e9',
+          roughness: 6,
+          grain: 40,
+          blur: 4.5,
         },
         {
           kind: 'spots',
@@ -81,28 +78,28 @@ export const drawing: Drawing = {
           kind: 'callosities',
           name: 'bonnet and coaming',
           shape: [
-            '45,288 66,250 100,224 116,226 104,242 76,264',
-            createEllipse([156, 204], 9, 6, -25),
-            createEllipse([198, 189], 8, 5, -18),
-            createEllipse([260, 174], 20, 9, -10),
+            '43,290 64,248 100,222 126,210 114,230 96,245 72,268',
+            createEllipse([162, 200], 16, 4.5, -23),
+            createEllipse([204, 185], 10, 4, -16),
+            '236,174! 262,163 286,164! 276,176 252,181',
           ],
-          color: '#e6d9b4',
-          roughness: 5,
-          grain: 8,
+          color: '#d8cca9',
+          roughness: 3.5,
+          grain: 13,
         },
         {
           kind: 'callosities',
           name: 'lip, chin and eyebrow',
           shape: [
-            createEllipse([170, 230], 20, 5, -20),
-            createEllipse([62, 340], 14, 18, -25),
-            createEllipse([104, 364], 8, 6),
-            createEllipse([136, 376], 6, 5),
-            createEllipse([360, 307], 14, 9, -10),
+            '140,240! 168,225 202,217! 174,233',
+            '38,324 56,324 72,342 80,366 54,358',
+            createEllipse([106, 372], 10, 4, 24),
+            createEllipse([138, 384], 7, 3, 16),
+            '342,313! 358,302 380,307! 362,313',
           ],
-          color: '#e6d9b4',
-          roughness: 5,
-          grain: 8,
+          color: '#d8cca9',
+          roughness: 3.5,
+          grain: 13,
         },
         { kind: 'groove', name: 'blowhole', line: '286,171 298,168 310,171', width: 3 },
         { kind: 'eye', name: 'eye', center: [363, 335], radius: 5.6 },
@@ -110,7 +107,8 @@ export const drawing: Drawing = {
     },
     {
       name: 'near flipper',
-      outline: '402,360! 410,426 448,488 524,540!12 550,498 568,454!22 518,406 478,352!',
+      outline:
+        'M400 354C402 436 444 510 512 538C532 545 544 528 551 506C560 482 562 466 548 446C526 416 492 396 480 348Z',
       color: '#232d3a',
       roundness: 0.35,
       rootFade: { transparent: [440, 362], opaque: [452, 394] },

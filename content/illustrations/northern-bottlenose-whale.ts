@@ -6,25 +6,17 @@ export const drawing: Drawing = {
     'A stout, brown beaked whale with a huge, steep, cream-coloured forehead above a short, tube-like beak, small flippers and a curved dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,304! 1040,279 1086,263 1138,258!3 1120,274 1112,296 1118,322!',
-      color: '#584c43',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'body',
       outline:
-        '37,341 44,331 64,325 92,319!9 87,284 97,243 134,216 196,211 290,209 410,201 540,202 680,217 820,246 950,278 1040,298 1104,312! 1040,328 960,346 850,373 720,402 580,420 440,424 310,413 206,391 130,367 72,358 45,351',
+        '37,342 44,330 68,324 96,315!16 92,282 106,243 146,217 204,211 290,209 410,201 540,202 680,217 820,246 950,273 1040,293 1104,312! 1040,333 960,352 850,374 720,402 580,420 440,424 310,413 206,391 136,373 78,361 46,354',
       color: '#726253',
       fins: {
         dorsalFin:
           'M640 214C700 218 724 204 750 184C770 168 792 158 812 158C818 158 818 162 814 167C800 186 796 208 806 225C814 238 836 250 880 264L740 266Z',
-        nearFluke:
-          '990,292! 1056,301 1104,310 1126,325 1141,350 1164,379!3 1104,372 1054,353 1016,339 975,336!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 312], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
-        { name: 'melon', shape: '98,290 112,238 170,228 200,276 150,312', height: 13, blur: 11 },
+        { name: 'melon', shape: '98,290 112,238 170,228 200,276 150,312', height: 9, blur: 15 },
         {
           name: 'nape hollow',
           shape: '222,212 242,212 252,270 240,310 228,270',
@@ -51,10 +43,20 @@ export const drawing: Drawing = {
         },
         {
           kind: 'patch',
-          name: 'cream forehead and beak',
-          shape: '10,190! 170,180! 196,240 182,300 170,350 150,400! 10,390!',
+          name: 'buff head',
+          shape: '10,190! 230,180! 270,260 230,340 190,410! 10,400!',
+          color: '#a8977f',
+          blur: 34,
+          opacity: 0.8,
+        },
+        {
+          kind: 'patch',
+          name: 'cream forehead',
+          shape: '60,230 140,206 184,236 160,286 120,322 70,320',
           color: '#ddd5c3',
-          blur: 21,
+          blur: 20,
+          roughness: 10,
+          grain: 40,
         },
         {
           kind: 'mottling',
@@ -88,15 +90,16 @@ export const drawing: Drawing = {
         {
           kind: 'groove',
           name: 'melon crease',
-          line: '91,321 108,324 130,323',
+          line: '95,317 110,321 130,321',
           width: 2.2,
           taper: 'end',
           color: '#8a7c68',
+          opacity: 0.5,
         },
         {
           kind: 'groove',
           name: 'mouth',
-          line: '40,341 84,342 130,339 160,334 176,336',
+          line: '40,343 84,344 126,340 156,333 178,335',
           width: 2.5,
           taper: 'end',
           color: '#4c4036',

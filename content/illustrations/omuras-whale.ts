@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, slim rorqual, dark grey above and cream below, with a dark left jaw and throat, a pale chevron, white-edged flippers and a small, strongly hooked dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1018,310! 1052,286 1098,272 1146,273!3 1126,286 1114,305 1096,317!',
-      color: '#465162',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '344,352! 362,392 408,424!6 394,388 380,352!',
       color: '#e9e3d3',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '35,289!16 100,268 170,255 208,250 228,244!12 256,245 340,237 470,233 610,238 750,251 870,268 966,285 1040,305 1100,316! 1042,325 976,335 886,343 776,353 640,367 490,378 350,378 220,365 120,339 62,313',
+        '35,289!16 100,268 170,255 208,250 228,244!12 256,245 340,237 470,233 610,238 750,251 870,267 966,281 1040,302 1100,316! 1042,328 976,339 886,344 776,353 640,367 490,378 350,378 220,365 120,339 62,313',
       color: '#374252',
       fins: {
         dorsalFin: '736,255! 768,249 786,232 808,224 836,231!3 814,236 808,251 830,267! 780,280!',
-        nearFluke:
-          '1000,300! 1050,308 1100,316 1126,329 1142,351 1164,371!3 1114,366 1066,348 1034,329 1000,322!',
       },
+      flukes: { planform: 'slender', notch: [1100, 316], chord: 76, lobeLength: 74, angle: 0 },
       contours: [
         {
           name: 'lower lip',

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A stocky dolphin with a very short black beak and a tall, hooked, two-toned fin. It has a pale grey chest patch, a thin pale stripe along its dark back and a white belly edged in black.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1008,319! 1040,290 1088,272 1144,272!4 1124,291 1114,316 1094,336!',
-      color: '#2a333e',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '244,377! 250,429 276,471 320,495!14 308,449 304,389!',
       color: '#2a333e',
@@ -22,14 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,335!10 52,330 68,323!6 96,291 150,256 240,223 360,202 500,197 650,209 790,240 900,271 1000,304 1050,322 1100,336! 1046,342 990,353 910,371 810,392 680,415 530,427 390,422 270,404 170,381 90,364 40,355!10',
+        '38,335!10 52,330 68,323!6 96,291 150,256 240,223 360,202 500,197 650,209 790,240 900,268 1000,298 1050,318 1100,336! 1046,346 990,360 910,374 810,392 680,415 530,427 390,422 270,404 170,381 90,364 40,355!10',
       color: '#1d242d',
       fins: {
         dorsalFin:
           '400,201! 446,195 484,184 530,136 594,99 650,93 688,110!16 646,127 628,165 642,195 680,212 732,227! 570,240!',
-        nearFluke:
-          '988,314! 1050,324 1100,336 1128,353 1142,380 1164,406!4 1104,399 1056,375 1020,355 988,355 950,358!',
       },
+      flukes: { planform: 'swept', notch: [1100, 336], chord: 88, lobeLength: 86, angle: 1 },
       contours: [
         { name: 'melon', shape: '84,315 120,283 180,264 186,298 140,313', height: 6, blur: 9 },
         {

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A small, streamlined grey whale with an arched jaw showing a white gum line, pale chevrons behind the head, a smooth pale throat, small rounded flippers and a curved dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,304! 1042,274 1092,256 1148,256!3 1124,272 1114,296 1092,311!',
-      color: '#55606d',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '320,370! 328,410 362,442!14 364,404 354,370!',
       color: '#55606d',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '36,324!18 68,290 122,260 186,241 222,234 260,230 350,217 470,209 600,214 735,232 855,255 955,277 1032,297 1094,309! 1032,321 962,338 870,360 760,383 625,403 485,410 350,404 225,389 125,368 66,346',
+        '36,324!18 68,290 122,260 186,241 222,234 260,230 350,217 470,209 600,214 735,232 855,253 955,271 1032,292 1094,309! 1032,326 962,344 870,362 760,383 625,403 485,410 350,404 225,389 125,368 66,346',
       color: '#3d4855',
       fins: {
         dorsalFin: '690,228! 742,226 776,211 804,201 832,202!4 814,218 816,239 850,260! 780,270!',
-        nearFluke:
-          '990,290! 1044,300 1094,309 1122,325 1138,351 1164,374!3 1106,369 1058,348 1024,325 990,318!',
       },
+      flukes: { planform: 'slender', notch: [1094, 309], chord: 84, lobeLength: 82, angle: -2 },
       contours: [
         {
           name: 'lower lip',

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A stocky, pale grey dolphin covered in white scratches, with a blunt, creased forehead, no beak, long dark flippers and a tall, dark, curved dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,326! 1038,296 1086,277 1144,275!3 1123,293 1112,318 1092,334!',
-      color: '#505a66',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '214,380! 220,436 250,484 302,516!4 274,456 264,380!',
       color: '#454f5b',
@@ -22,14 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,330!14 44,298 66,258 122,229 210,212 330,201 460,201 590,216 720,246 850,283 960,308 1036,321 1096,333! 1036,346 960,357 850,376 720,402 580,427 430,440 290,432 176,407 92,373 52,352',
+        '38,330!14 44,298 66,258 122,229 210,212 330,201 460,201 590,216 720,246 850,282 960,302 1036,316 1096,333! 1036,351 960,363 850,377 720,402 580,427 430,440 290,432 176,407 92,373 52,352',
       color: '#7d8791',
       fins: {
         dorsalFin:
           'M360 203C424 198 450 178 478 140C508 98 556 62 602 56C613 55 615 60 610 67C586 100 572 142 582 178C592 212 622 225 680 241L510 260Z',
-        nearFluke:
-          '990,317! 1046,324 1096,333 1124,349 1140,375 1163,401!3 1102,394 1052,372 1016,355 980,350!',
       },
+      flukes: { planform: 'swept', notch: [1096, 333], chord: 88, lobeLength: 86, angle: -3 },
       contours: [
         { name: 'melon', shape: '56,304 84,256 156,244 164,290 104,316', height: 8, blur: 10 },
         {

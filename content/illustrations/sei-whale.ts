@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A sleek, dark steel-grey whale with a slightly arched, downturned snout, oval pale scars, short throat pleats and a tall, upright dorsal fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1024,308! 1060,286 1102,272 1144,270!3 1126,286 1114,304 1098,315!',
-      color: '#44556a',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '336,352! 352,388 388,414!5 378,382 368,352!',
       color: '#56677a',
@@ -21,13 +14,12 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '37,310!12 66,288 120,269 186,255 212,250 228,245!12 254,245 340,236 470,231 610,236 750,249 870,264 968,282 1044,303 1102,314! 1046,323 980,335 890,345 780,356 640,370 490,380 350,380 220,370 120,349 64,328',
+        '37,310!12 66,288 120,269 186,255 212,250 228,245!12 254,245 340,236 470,231 610,236 750,249 870,263 968,278 1044,300 1102,314! 1046,326 980,339 890,346 780,356 640,370 490,380 350,380 220,370 120,349 64,328',
       color: '#364557',
       fins: {
         dorsalFin: '640,241! 698,236 726,213 748,195 778,186!5 767,210 770,238 812,261! 730,275!',
-        nearFluke:
-          '1000,297! 1050,305 1102,314 1126,326 1142,346 1162,364!3 1116,359 1072,344 1040,327 1000,320!',
       },
+      flukes: { planform: 'slender', notch: [1102, 314], chord: 76, lobeLength: 74, angle: -1 },
       contours: [
         {
           name: 'lower lip',

@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A stocky, brownish-black whale with a squarish, bulbous forehead, a very broad, hooked dorsal fin set far forward, a grey saddle and short, gently curved flippers.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1010,310! 1042,281 1088,264 1142,263!3 1122,280 1112,304 1094,319!',
-      color: '#303238',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '204,370! 208,412 232,448 272,470!4 256,426 248,370!',
       color: '#292b31',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '37,280 44,236 80,208 160,199 290,194 430,196 570,208 710,225 840,244 944,271 1028,298 1098,317! 1034,334 960,360 860,387 730,404 580,418 420,425 280,414 170,390 94,364 55,344!8 55,332!5 43,314',
+        '37,280 44,236 80,208 160,199 290,194 430,196 570,208 710,225 840,243 944,266 1028,293 1098,317! 1034,339 960,366 860,389 730,404 580,418 420,425 280,414 170,390 94,364 55,344!8 55,332!5 43,314',
       color: '#24252a',
       fins: {
         dorsalFin:
           'M226 199C296 194 326 172 366 146C408 116 468 100 514 114C544 124 562 146 556 156C550 164 536 154 524 162C510 172 514 192 536 200C556 207 586 212 630 219L420 250Z',
-        nearFluke:
-          '1000,296! 1050,306 1098,317 1126,333 1141,358 1161,383!3 1104,378 1056,358 1024,343 990,340!',
       },
+      flukes: { planform: 'swept', notch: [1098, 317], chord: 88, lobeLength: 86, angle: -2 },
       contours: [
         { name: 'melon', shape: '46,280 62,226 140,222 164,276 100,312', height: 10, blur: 11 },
         {

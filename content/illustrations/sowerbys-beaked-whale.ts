@@ -6,23 +6,15 @@ export const drawing: Drawing = {
     'A slender, slate-grey beaked whale with a long, thin beak, a small triangular tooth midway along the lower jaw, a low bulge on the forehead, a paler belly and a small dorsal fin set far back.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,303! 1040,278 1086,269 1140,264!3 1120,280 1112,295 1118,321!',
-      color: '#434d59',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'body',
       outline:
-        '36,325 42,319 76,314 130,305 160,290 186,266 222,255 268,252 350,233 460,221 580,219 700,229 830,253 950,281 1040,299 1104,311! 1040,325 960,340 850,362 720,387 580,401 450,400 340,387 250,366 170,345 100,336 44,330',
+        '36,325 42,319 76,314 130,305 160,290 186,266 222,255 268,252 350,233 460,221 580,219 700,229 830,253 950,276 1040,294 1104,311! 1040,330 960,346 850,363 720,387 580,401 450,400 340,387 250,366 170,345 100,336 44,330',
       color: '#626d79',
       fins: {
         dorsalFin:
           'M646 225C704 230 728 220 752 205C770 193 788 186 804 186C810 186 810 190 806 194C794 208 792 224 800 236C808 247 830 254 866 264L744 268Z',
-        nearFluke:
-          '990,291! 1056,300 1104,309 1126,324 1141,345 1163,370!3 1104,363 1054,348 1016,338 975,335!',
       },
+      flukes: { planform: 'unnotched', notch: [1104, 311], chord: 88, lobeLength: 80, angle: -3 },
       contours: [
         { name: 'forehead bulge', shape: '170,294 200,270 240,268 232,296', height: 6, blur: 8 },
         { name: 'flipper pocket', shape: '334,338 390,346 430,374 376,370', height: -3, blur: 7 },

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A dark brownish-grey whale with a huge, square head, a narrow toothed lower jaw edged in white, wrinkled skin and a low hump followed by knuckles.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1000,304! 1040,272 1090,248 1144,238!6 1126,270 1112,294 1092,312!',
-      color: '#5a5755',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '392,370! 396,412 428,446!20 440,408 432,370!',
       color: '#5a5755',
@@ -22,53 +15,58 @@ export const drawing: Drawing = {
     {
       name: 'teeth',
       outline: createToothRow({
-        gumLine: '110,382 180,376 262,367',
-        count: 20,
-        length: 9.5,
+        gumLine: '126,371 190,369 262,365',
+        count: 15,
+        length: 6.5,
         width: 4.4,
-        angle: -88,
+        angle: -78,
       }),
-      color: '#f3ead2',
+      color: '#d9cfb6',
     },
     {
       name: 'lower jaw',
-      outline: '90,384!12 180,373 260,364 330,346! 400,386! 330,388 250,389 170,392 112,394',
+      outline: '104,372!14 180,367 260,361 330,346! 400,386! 330,389 250,387 170,385 124,383',
       color: '#434449',
       roundness: 0.7,
       markings: [
         {
           kind: 'patch',
           name: 'white lip',
-          shape: '80,374! 330,336! 312,368 250,377 170,384 84,394!',
-          color: '#dcdcd6',
-          roughness: 3,
+          shape: '90,362! 330,336! 312,366 250,371 170,374 94,378!',
+          color: '#c9c9c3',
+          roughness: 2,
           grain: 12,
-          blur: 1.2,
+          blur: 2.2,
         },
       ],
     },
     {
       name: 'body',
       outline:
-        '40,258 45,226 62,208 92,203 160,204 260,204 350,209 404,215 500,214 620,219 740,232 850,254 950,279 1030,299 1096,311! 1034,323 980,341 910,364 850,370 760,382 640,398 520,403 420,398 350,389 312,376 282,361 220,359 150,360 96,352 62,328 45,296',
+        '38,262 44,228 66,208 106,201 180,200 264,204 346,212 404,217 500,214 620,219 740,232 850,253 950,273 1030,294 1096,311! 1034,328 980,348 910,367 850,371 760,382 640,398 520,403 420,398 350,389 312,376 282,361 220,358 156,357 108,348 70,327 46,297',
       color: '#434449',
       fins: {
         dorsalHump: '610,222! 680,222 728,214 762,205!22 782,227 808,247! 740,260!',
         knuckles: [
           '790,246! 826,240!14 852,259!',
-          '838,256! 870,252!13 894,269!',
-          '880,266! 910,263!12 932,279!',
-          '920,276! 947,274!10 966,288!',
+          '838,256! 870,249!13 894,269!',
+          '880,264! 910,258!12 934,275!',
+          '920,273! 947,267!10 968,282!',
         ],
-        nearFluke:
-          '990,294! 1044,302 1096,311 1118,326 1140,358 1164,392!6 1108,378 1058,352 1024,328 990,320!',
+      },
+      flukes: {
+        planform: 'triangular',
+        notch: [1096, 311],
+        chord: 108,
+        lobeLength: 104,
+        angle: -3,
       },
       contours: [
         {
           name: 'spermaceti case',
           shape: '56,226 180,220 330,234 340,262 200,270 60,272',
-          height: 11,
-          blur: 10,
+          height: 15,
+          blur: 12,
         },
         { name: 'junk', shape: '66,300 180,298 280,306 260,338 110,340', height: 7, blur: 9 },
         {
@@ -116,11 +114,11 @@ export const drawing: Drawing = {
         {
           kind: 'patch',
           name: 'white upper lip',
-          shape: '104,358! 170,351 240,349 290,351 326,366! 290,380! 120,380!',
-          color: '#ecebe5',
-          roughness: 4,
+          shape: '114,356! 170,350 240,349 290,352 326,366! 290,380! 120,380!',
+          color: '#dcdcd6',
+          roughness: 2,
           grain: 14,
-          blur: 1.4,
+          blur: 2.6,
         },
         {
           kind: 'patch',
@@ -129,8 +127,8 @@ export const drawing: Drawing = {
           color: '#d5d5d1',
           roughness: 10,
           grain: 20,
-          blur: 2.5,
-          opacity: 0.8,
+          blur: 6,
+          opacity: 0.6,
         },
         {
           kind: 'wrinkles',
@@ -166,7 +164,7 @@ export const drawing: Drawing = {
           opacity: 0.45,
         },
         { kind: 'groove', name: 'gape', line: '270,360 302,364 330,366', width: 3 },
-        { kind: 'groove', name: 'blowhole', line: '56,218 66,211 78,214 92,209', width: 2.8 },
+        { kind: 'groove', name: 'blowhole', line: '62,225 73,216 86,217 100,211', width: 2.8 },
         {
           kind: 'groove',
           name: 'throat creases',
@@ -201,7 +199,7 @@ export const drawing: Drawing = {
         name: 'body',
         outline: '600,190! 638,320 660,450 662,590! 538,590! 540,450 562,320',
         color: '#434449',
-        roundness: 0.8,
+        roundness: 0.5,
         fins: {
           flukes:
             '600,190! 618,112!30 760,108!10 772,118!5 786,106!8 920,100 1090,84!30 980,196 830,310 704,404 656,520! 544,520! 496,404 370,310 220,196 110,84!30 250,98!8 266,110!8 284,101!8 440,108 582,112!30',
@@ -213,6 +211,12 @@ export const drawing: Drawing = {
             shape: ['170,120! 390,290 540,390! 420,240', '1030,120! 810,290 660,390! 780,240'],
             height: 10,
             blur: 16,
+          },
+          {
+            name: 'keel',
+            shape: '600,200! 624,400 634,590! 566,590! 576,400',
+            height: 18,
+            blur: 12,
           },
         ],
         markings: [

@@ -6,13 +6,6 @@ export const drawing: Drawing = {
     'A very slim dolphin with a long, thin, black-tipped beak and an upright triangular fin. It has three bands of colour: a dark back, pale grey sides and a white belly.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1018,336! 1050,314 1094,300 1142,298!3 1123,313 1113,334 1096,352!',
-      color: '#36424f',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '310,362! 316,404 338,441 374,465!6 366,425 360,367!',
       color: '#3a4653',
@@ -22,14 +15,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,344!7 92,338 146,328!6 176,304 230,277 310,250 420,230 550,225 680,239 800,268 910,297 1000,322 1054,339 1102,352! 1048,357 990,363 910,371 850,378 800,387 690,391 550,396 420,393 310,382 230,368 150,360 90,358 39,358!7',
+        '38,344!7 92,338 146,328!6 176,304 230,277 310,250 420,230 550,225 680,239 800,268 910,294 1000,316 1054,335 1102,352! 1048,362 990,370 910,374 850,379 800,387 690,391 550,396 420,393 310,382 230,368 150,360 90,358 39,358!7',
       color: '#97a5b2',
       fins: {
         dorsalFin:
           '440,230! 486,223 524,212 564,172 614,126!18 630,173 652,216 690,239 742,254! 590,261!',
-        nearFluke:
-          '994,331! 1054,341 1102,352 1126,367 1141,392 1164,415!3 1110,407 1064,386 1028,367 996,364 958,363!',
       },
+      flukes: { planform: 'slender', notch: [1102, 352], chord: 84, lobeLength: 80, angle: 2 },
       contours: [
         {
           name: 'back muscle',

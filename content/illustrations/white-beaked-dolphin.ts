@@ -5,13 +5,6 @@ export const drawing: Drawing = {
     'A very robust, black dolphin with a short, thick white beak and a tall, dark, curved fin. A greyish-white blaze runs along its side into a pale saddle behind the fin.',
   parts: [
     {
-      name: 'far fluke',
-      outline: '1006,309! 1038,280 1088,261 1146,262!4 1125,281 1114,307 1094,327!',
-      color: '#29313b',
-      roundness: 0.35,
-      isFar: true,
-    },
-    {
       name: 'far flipper',
       outline: '232,386! 238,442 266,488 312,515!12 300,463 298,397!',
       color: '#29313b',
@@ -21,14 +14,13 @@ export const drawing: Drawing = {
     {
       name: 'body',
       outline:
-        '38,334!13 54,328 72,322!5 92,289 142,252 230,217 350,195 490,188 640,200 780,228 900,261 1000,293 1050,312 1100,327! 1046,336 990,349 910,373 810,398 680,424 530,438 380,434 260,415 160,389 88,371 41,360!13',
+        '38,334!13 54,328 72,322!5 92,289 142,252 230,217 350,195 490,188 640,200 780,228 900,258 1000,287 1050,308 1100,327! 1046,340 990,356 910,376 810,398 680,424 530,438 380,434 260,415 160,389 88,371 41,360!13',
       color: '#1c222a',
       fins: {
         dorsalFin:
           '386,193! 432,186 470,175 516,130 580,88 664,75!20 630,111 620,155 640,187 678,204 730,218! 560,232!',
-        nearFluke:
-          '986,304! 1050,314 1100,327 1129,345 1143,373 1165,400!4 1102,393 1054,368 1018,350 986,351 948,357!',
       },
+      flukes: { planform: 'swept', notch: [1100, 327], chord: 88, lobeLength: 86, angle: 0 },
       contours: [
         { name: 'melon', shape: '84,313 112,276 176,255 186,293 136,312', height: 7, blur: 9 },
         {

@@ -40,12 +40,12 @@ export function createTubercleLayers(marking: MarkingOf<'tubercles'>, random: Ra
 
 export function createCallosityLayers({ shape, color }: MarkingOf<'callosities'>): Layer[] {
   const polygons = flattenShapes(shape);
-  const noiseMask = { size: 4.5, coverage: 0.4, softness: 0.5 };
+  const noiseMask = { size: 5, coverage: 0.5, softness: 0.8 };
   return [
-    { target: 'pigment', polygons, color: '#05090f', opacity: 0.6, blur: 2.5 },
-    { target: 'pigment', polygons, color },
-    { target: 'pigment', polygons, color: '#6b5a44', opacity: 0.5, noiseMask },
-    { target: 'relief', polygons, color: RELIEF.raised, opacity: 0.7, blur: 1.5 },
+    { target: 'pigment', polygons, color: '#05090f', opacity: 0.25, blur: 2.5 },
+    { target: 'pigment', polygons, color, blur: 0.7 },
+    { target: 'pigment', polygons, color: '#6f6a60', opacity: 0.5, noiseMask },
+    { target: 'relief', polygons, color: RELIEF.raised, opacity: 0.3, blur: 2 },
     { target: 'relief', polygons, color: RELIEF.level, opacity: 0.45, noiseMask },
   ];
 }

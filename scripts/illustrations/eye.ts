@@ -32,12 +32,14 @@ export function createEyeLayers({ center, radius, angle = 0 }: MarkingOf<'eye'>)
     outlineStroke(arc, radius * 0.22, 'both'),
   );
   const lowerLid = [outlineStroke(sampleArc(1.1, 0.2, 0.76), radius * 0.22, 'both')];
+  const paleRing = outlineOval(0, 0.1, 1.6, 1.1);
   const socket = outlineOval(0, 0, 1.9, 1.3);
 
   return [
     { target: 'pigment', polygons: socket, color: '#0a1018', opacity: 0.3, blur: radius * 0.5 },
+    { target: 'pigment', polygons: paleRing, color: '#93a2ae', opacity: 0.35, blur: radius * 0.3 },
     { target: 'pigment', polygons: creases, color: '#0a1018', opacity: 0.35 },
-    { target: 'pigment', polygons: lowerLid, color: '#b4c3cd', opacity: 0.4 },
+    { target: 'pigment', polygons: lowerLid, color: '#b4c3cd', opacity: 0.55 },
     { target: 'pigment', polygons: opening, color: '#040507' },
     { target: 'pigment', polygons: outlineOval(0, 0.05, 0.55, 0.45), color: '#2e211a' },
     { target: 'pigment', polygons: outlineOval(0, 0, 0.36, 0.28), color: '#020203' },

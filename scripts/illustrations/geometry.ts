@@ -110,7 +110,7 @@ function roundCorner(polygon: readonly Point[], corner: Point, radius: number): 
 
 export function flattenShape(shape: Path): Point[] {
   let polygon = flattenPath(shape, true);
-  for (const [, x, y, radius] of shape.matchAll(/(\S+),(\S+)!(\d+)/g)) {
+  for (const [, x, y, radius] of shape.matchAll(/([\d.-]+),([\d.-]+)!(\d+)/g)) {
     polygon = roundCorner(polygon, [Number(x), Number(y)], Number(radius));
   }
   return polygon;

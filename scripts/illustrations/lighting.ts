@@ -1,5 +1,6 @@
 import { smoothStep } from './field';
 import type { SurfaceSample } from './surface';
+import type { Point } from './types';
 
 type Channel = 0 | 1 | 2;
 
@@ -8,8 +9,8 @@ const SUN = [0.82, 0.8, 0.75] as const;
 const AMBIENT = [0.37, 0.405, 0.45] as const;
 const SHEEN = [0.56, 0.8, 1] as const;
 const BOUNCE = [0.1, 0.46, 0.9] as const;
-const WATER_TRANSMISSION = [0.36, 0.47, 0.58] as const;
-const WATER_GLOW = [0.01, 0.022, 0.036] as const;
+/** Fraction of the light that reaches a part in the body's shadow. */
+const FAR_SIDE_LIGHT = [0.52, 0.55, 0.58] as const;
 
 const GAMMA = 2.2;
 
@@ -56,8 +57,15 @@ function sampleCaustics(x: number, y: number): number {
   return Math.exp(-6 * (secondNearest - nearest)) * sampleNoise(x * 0.7, y * 0.7 + 17);
 }
 
-/** Lights the surface at image pixel (`x`, `y`), with the sun above and in front of the animal. */
-export function computeIllumination(sample: SurfaceSample, x: number, y: number): Illumination {
+/**
+ * Lights the surface at image pixel (`x`, `y`), with the sun above and in front of the animal.
+ * `rimStrength` (0 to 1) scales the light along the silhouette's edge.
+ */
+export function computeIllumination(
+  sample: SurfaceSample,
+  [x, y]: Point,
+  rimStrength: number,
+): Illumination {
   const { normalX, normalY, normalZ, depth, edgeDistance, occlusion } = sample;
   const upward = Math.max(0, -normalY);
   const downward = Math.max(0, normalY);
@@ -70,16 +78,16 @@ export function computeIllumination(sample: SurfaceSample, x: number, y: number)
     causticStrength > 0
       ? causticStrength * sampleCaustics((x - depth * 0.4) / 52, depth / 44 + y / 60)
       : 0;
-  const rim = Math.exp(-edgeDistance / 1.7);
+  const rim = rimStrength * Math.exp(-edgeDistance / 2);
 
   const sunlight = Math.max(0, (sunCosine + 0.3) / 1.3) ** 1.5;
-  const gloss = 0.038 * highlightCosine ** 4 + 0.11 * highlightCosine ** 48;
+  const gloss = 0.05 * highlightCosine ** 3 + 0.11 * highlightCosine ** 48;
   const fresnel = 0.3 * (1 - normalZ) ** 3 * upward;
   const reflection = gloss * (1 + 0.5 * skin) + fresnel + 0.045 * caustics;
   return {
     diffuse: sunlight * (1 + 0.1 * skin + 0.25 * caustics),
-    sheen: reflection * (1 - occlusion) + rim * (0.12 + 0.55 * upward),
-    bounce: downward ** 4 * 0.36 + rim * 0.8 * (1 - upward),
+    sheen: reflection * (1 - occlusion) + rim * (0.2 + 0.6 * upward),
+    bounce: downward ** 4 * 0.42 + rim * 0.8 * (1 - upward),
   };
 }
 
@@ -95,8 +103,8 @@ export function shadeChannel(
     albedo * (AMBIENT[channel] + SUN[channel] * diffuse) +
     SHEEN[channel] * sheen * (1 - 0.7 * albedo) +
     BOUNCE[channel] * bounce * (0.26 + 0.2 * albedo);
-  const hazed = isFar ? radiance * WATER_TRANSMISSION[channel] + WATER_GLOW[channel] : radiance;
+  const exposed = isFar ? radiance * FAR_SIDE_LIGHT[channel] : radiance;
   // A soft shoulder keeps the form of white skin instead of clipping it.
-  const compressed = hazed < 0.7 ? hazed : 0.7 + 0.3 * Math.tanh((hazed - 0.7) / 0.3);
+  const compressed = exposed < 0.7 ? exposed : 0.7 + 0.3 * Math.tanh((exposed - 0.7) / 0.3);
   return compressed ** (1 / GAMMA);
 }

@@ -34,7 +34,12 @@ export function createStrokeLayers({ line, width, taper, color }: MarkingOf<'str
 
 export function createGrooveLayers({ line, width, taper, color }: MarkingOf<'groove'>): Layer[] {
   const polygons = outlineLines(line, width, taper);
+  // The lit lower edge keeps a groove visible on black skin.
+  const lowerEdges = polygons.map((polygon) =>
+    polygon.map(([x, y]): Point => [x, y + width * 0.8]),
+  );
   return [
+    { target: 'pigment', polygons: lowerEdges, color: '#b4c3cd', opacity: 0.26, blur: width * 0.3 },
     { target: 'pigment', polygons, color: color ?? GROOVE_COLOR, opacity: 0.85 },
     { target: 'relief', polygons, color: RELIEF.sunken, blur: width * 0.7 },
   ];

@@ -4,8 +4,6 @@ import { RELIEF } from './layers';
 import { PIXELS_PER_UNIT, rasterizeCoverage, rasterizeField } from './raster';
 import type { Part, Path } from './types';
 
-/** Squared thickness of a fused fin, relative to a round limb of the same outline. */
-const FIN_WEIGHT = 0.2;
 const FIN_FILLET_PIXELS = 6;
 /** Height difference between black and white on the relief map. */
 const RELIEF_RANGE_PIXELS = 7;
@@ -20,6 +18,7 @@ export interface Surface {
   /** 0 on open skin, and 1 at the bottom of a groove. */
   occlusion: Field;
   roundness: number;
+  tilt: number;
 }
 
 export interface SurfaceSample {
@@ -54,22 +53,6 @@ function addFillets(coverage: Field, trunkCoverage: Field): Field {
   });
 }
 
-/** Returns the potential of a round trunk that blends into flat fins. */
-function inflateWithFins(coverage: Field, trunkCoverage: Field): Field {
-  const whole = solvePoisson(coverage);
-  const trunk = solvePoisson(trunkCoverage);
-  const fillet = blurField(trunk, FIN_FILLET_PIXELS);
-  return createField(coverage, (index) => {
-    const wholeValue = readValue(whole, index);
-    if (wholeValue <= 0) return 0;
-    const trunkValue = readValue(trunk, index);
-    const finShare = Math.max(0, 1 - trunkValue / wholeValue);
-    const filletValue = Math.min(wholeValue, readValue(fillet, index));
-    const blended = trunkValue + (filletValue - trunkValue) * finShare;
-    return FIN_WEIGHT * wholeValue + (1 - FIN_WEIGHT) * blended;
-  });
-}
-
 async function buildRelief(part: Part, details: Field, tile: Box): Promise<Field> {
   let relief = createField(tile, (index) => readValue(details, index) * RELIEF_RANGE_PIXELS);
   // Contours are blurred as floats, because the 8-bit steps of an SVG blur show as bands when lit.
@@ -91,11 +74,17 @@ export async function buildSurface(part: Part, reliefMarkup: string, tile: Box):
     rasterizeField(reliefMarkup, RELIEF.level, tile),
   ]);
   const coverage = part.fins ? addFillets(silhouette, trunkCoverage) : silhouette;
-  const inflated = part.fins ? inflateWithFins(coverage, trunkCoverage) : solvePoisson(coverage);
-  const potential = blurField(inflated, 1);
+  const potential = blurField(solvePoisson(coverage), 1);
   const relief = await buildRelief(part, details, tile);
   const occlusion = createField(tile, (index) => smoothStep(0.45, 0.2, readValue(details, index)));
-  return { coverage, potential, relief, occlusion, roundness: part.roundness ?? DEFAULT_ROUNDNESS };
+  return {
+    coverage,
+    potential,
+    relief,
+    occlusion,
+    roundness: part.roundness ?? DEFAULT_ROUNDNESS,
+    tilt: part.tilt ?? 0,
+  };
 }
 
 function measureSlope(field: Field, index: number, stride: number): number {
@@ -103,13 +92,14 @@ function measureSlope(field: Field, index: number, stride: number): number {
 }
 
 export function sampleSurface(surface: Surface, index: number): SurfaceSample {
-  const { potential, relief, roundness } = surface;
+  const { potential, relief, roundness, tilt } = surface;
   const value = Math.max(readValue(potential, index), 1e-3);
   const height = Math.sqrt(2 * value);
   const gradientX = measureSlope(potential, index, 1);
   const gradientY = measureSlope(potential, index, potential.width);
   const slopeX = (roundness * gradientX) / height + measureSlope(relief, index, 1);
-  const slopeY = (roundness * gradientY) / height + measureSlope(relief, index, relief.width);
+  const slopeY =
+    (roundness * gradientY) / height + measureSlope(relief, index, relief.width) + tilt;
   const length = Math.sqrt(slopeX ** 2 + slopeY ** 2 + 1);
   return {
     normalX: -slopeX / length,

@@ -99,18 +99,34 @@ export interface Contour {
   blur: number;
 }
 
+export interface Flukes {
+  planform: 'swept' | 'rounded' | 'slender' | 'triangular' | 'unnotched' | 'convex' | 'serrated';
+  /** The point at which the body's outline ends. */
+  notch: Point;
+  /** Width of the flukes along the midline. */
+  chord: number;
+  /** Projected distance from the midline to the near tip. */
+  lobeLength: number;
+  /** Direction of the midline in degrees, clockwise from the right. */
+  angle: number;
+}
+
 export interface Part {
   /** The part named `body` defines the body length. */
   name: string;
   outline: Paths;
   color: string;
-  /** Thin blades fused to `outline` without a seam, by name. Each must overlap `outline`. */
+  /** Fins and bumps fused to `outline` without a seam, by name. Each must overlap `outline`. */
   fins?: Readonly<Record<string, Paths>>;
+  /** Painted with this part's `color` and `markings`. */
+  flukes?: Flukes;
   /** Depth of the cross-section over its height: about 0.4 for a flipper. Default: 0.9. */
   roundness?: number;
+  /** Slope added to the whole surface, positive to face it upwards. Default: 0. */
+  tilt?: number;
   /** Blends the root of this part into the parts behind it. */
   rootFade?: Fade;
-  /** Tints a part on the animal's far side with the colour of the water. */
+  /** Darkens a part on the animal's far side. */
   isFar?: boolean;
   contours?: readonly Contour[];
   /** Painted in order and clipped to the part. */

@@ -78,6 +78,15 @@ describe('renderParts', () => {
     expect(bounds).toEqual({ left: 0.25, top: 0.25, right: 0.5, bottom: 0.5 });
   });
 
+  test('draws flukes on both sides of the tail stock', async () => {
+    const flukes = { planform: 'swept', notch: [600, 225], chord: 90, lobeLength: 200, angle: 0 };
+
+    const bounds = measureOpaqueBounds(await renderParts([{ ...part, flukes }]), IMAGE_SIZE);
+
+    expect(bounds.top).toBeLessThan(0.25);
+    expect(bounds.bottom).toBeGreaterThan(0.5);
+  });
+
   test('is deterministic', async () => {
     const [firstPixels, secondPixels] = await Promise.all([
       renderParts([part]),
