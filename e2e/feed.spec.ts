@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openTab, readDepthM, scrollFeedTo, selectRegion, tapButton } from './support/app';
+import { openTab, scrollFeedTo, selectRegion, tapButton } from './support/app';
 import { dragTouch } from './support/touch';
 
 test.beforeEach(async ({ page }) => {
@@ -16,11 +16,13 @@ test('swiping to the bottom increases the scale monotonically, to the deepest re
   const depthsM = [];
   await expect(async () => {
     await dragTouch(page, { x: 200, y: 720 }, { x: 200, y: 220 }, { isFling: true, stepCount: 6 });
-    depthsM.push(await readDepthM(page, 'feed-depth'));
+    depthsM.push(
+      Number.parseInt((await page.getByTestId('feed-depth').innerText()).replace(',', '')),
+    );
     expect(depthsM.at(-1)).toBe(2992);
   }).toPass({ intervals: [100] });
   expect(depthsM).toEqual([...depthsM].sort((a, b) => a - b));
-  await expect(page.getByLabel('Depth scale: Abyss')).toBeVisible();
+  await expect(page.getByLabel('Depth 2,992 m, Abyss')).toBeVisible();
 });
 
 test('a traveller to Iceland compares fin with sei whale, stars both and finds them again', async ({

@@ -2,7 +2,6 @@ import { expect, test } from '@playwright/test';
 
 import {
   getCenter,
-  readDepthM,
   tapButton,
   tapMapTarget,
   tapRuler,
@@ -13,6 +12,10 @@ import {
 import { doubleTapPoint, dragTouch, pinchTouches } from './support/touch';
 
 const MAP_CENTER = { x: 160, y: 420 };
+
+async function readRulerDepthM(page) {
+  return Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
+}
 
 /** The horizontal distance between two length ticks, which is proportional to the zoom. */
 async function measureTickDistance(page) {
@@ -45,9 +48,9 @@ test.describe('with the intro seen', () => {
   test.beforeEach(({ page }) => page.goto('/?lit=1'));
 
   test('dragging upwards dives', async ({ page }) => {
-    const initialDepthM = await readDepthM(page, 'ruler-depth');
+    const initialDepthM = await readRulerDepthM(page);
     await dragTouch(page, { x: 160, y: 600 }, { x: 160, y: 300 });
-    await expect.poll(() => readDepthM(page, 'ruler-depth')).toBeGreaterThan(initialDepthM + 100);
+    await expect.poll(() => readRulerDepthM(page)).toBeGreaterThan(initialDepthM + 100);
   });
 
   test('a pinch keeps the star under its centre in position', async ({ page }) => {

@@ -40,13 +40,6 @@ export async function tapMapTarget(page: Page, testId: string): Promise<void> {
   await page.touchscreen.tap(x, y);
 }
 
-export async function readDepthM(
-  page: Page,
-  testId: 'ruler-depth' | 'feed-depth',
-): Promise<number> {
-  return Number.parseInt((await page.getByTestId(testId).inputValue()).replace(',', ''));
-}
-
 /** Taps the ruler at `fraction` of its height. */
 export async function tapRuler(page: Page, fraction: number): Promise<void> {
   const ruler = page.getByTestId('ruler-overview');

@@ -19,6 +19,9 @@ const SNOW_POINTS_PER_METRE = 0.9;
 /** The depths between which the sunlight fades out. */
 const LIGHT_FADE_DEPTHS_M = [130, 380];
 
+/** One step changes the sunlight by less than the eye can see. */
+const LIGHT_STEP_M = 10;
+
 interface WaterBackgroundProps {
   depthM: DerivedValue<number>;
   column: keyof typeof waterColumns;
@@ -36,7 +39,12 @@ export const WaterBackground = memo(function WaterBackground({
     interpolateColor(depthM.get(), stops.depthsM, stops.colors),
   );
   const lightOpacity = useDerivedValue(() =>
-    interpolate(depthM.get(), LIGHT_FADE_DEPTHS_M, [stops.lightOpacity, 0], 'clamp'),
+    interpolate(
+      Math.round(depthM.get() / LIGHT_STEP_M) * LIGHT_STEP_M,
+      LIGHT_FADE_DEPTHS_M,
+      [stops.lightOpacity, 0],
+      'clamp',
+    ),
   );
 
   const waterStyle = useAnimatedStyle(() => ({ backgroundColor: waterColor.get() }));

@@ -17,12 +17,10 @@ export interface Measurement {
 
 /** Rounds and groups thousands without Intl, whose output on Hermes depends on the OS. */
 function formatInteger(value: number): string {
-  'worklet';
   return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 export function formatDepth(depthM: number): string {
-  'worklet';
   return `${formatInteger(depthM)} m`;
 }
 

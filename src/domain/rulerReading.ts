@@ -1,26 +1,17 @@
 import { type Camera, clampNumber, getCenterDepthM, type Viewport } from './camera';
 import { getDepthZone, MAX_DEPTH_M } from './depth';
-import { formatDepth } from './format';
 import { UNKNOWN_BAND_MAP_Y } from './mapPosition';
 
-interface RulerReading {
-  /** Whole metres within the depth axis. */
-  depthM: number;
-  depthText: string;
-  zoneLabel: string;
-  /** For screen readers. */
-  description: string;
+/** The depth at the viewport's centre in whole metres, or null in the "depth unknown" band. */
+export function getRulerDepthM(camera: Camera, viewport: Viewport): number | null {
+  'worklet';
+  const depthM = getCenterDepthM(camera, viewport);
+  const isInUnknownBand =
+    viewport.maxMapY > UNKNOWN_BAND_MAP_Y && depthM > UNKNOWN_BAND_MAP_Y * MAX_DEPTH_M;
+  return isInUnknownBand ? null : Math.round(clampNumber(depthM, 0, MAX_DEPTH_M));
 }
 
-/** What the ruler shows for the viewport's centre. It gives no figure in the "depth unknown" band. */
-export function getRulerReading(camera: Camera, viewport: Viewport): RulerReading {
+export function getRulerZoneLabel(depthM: number | null): string {
   'worklet';
-  const centerDepthM = getCenterDepthM(camera, viewport);
-  const depthM = Math.round(clampNumber(centerDepthM, 0, MAX_DEPTH_M));
-  if (viewport.maxMapY > UNKNOWN_BAND_MAP_Y && centerDepthM > UNKNOWN_BAND_MAP_Y * MAX_DEPTH_M) {
-    return { depthM, depthText: '—', zoneLabel: 'Unknown', description: 'Depth unknown' };
-  }
-  const depthText = formatDepth(depthM);
-  const zoneLabel = getDepthZone(depthM).label;
-  return { depthM, depthText, zoneLabel, description: `${depthText}, ${zoneLabel}` };
+  return depthM === null ? 'Unknown' : getDepthZone(depthM).label;
 }

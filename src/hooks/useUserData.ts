@@ -2,8 +2,9 @@ import { createContext, use, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { findSpecies } from '@/data/catalog';
-import type { UserDataState, UserDataStore } from '@/store/userDataStore';
+import { selectIsLit, type UserDataState, type UserDataStore } from '@/store/userDataStore';
 import type { Species } from '@/types/species';
+import type { Sighting } from '@/types/userData';
 
 export const UserDataContext = createContext<UserDataStore | null>(null);
 
@@ -20,7 +21,7 @@ export function useUserData<Selection>(selector: (state: UserDataState) => Selec
 }
 
 export function useIsLit(speciesId: string): boolean {
-  return useUserData((state) => state.sightings.some((entry) => entry.speciesId === speciesId));
+  return useUserData((state) => selectIsLit(state, speciesId));
 }
 
 export function useIsFavourite(speciesId: string): boolean {
@@ -28,12 +29,13 @@ export function useIsFavourite(speciesId: string): boolean {
 }
 
 /** Excludes stored ids that the catalog does not have. */
+export function createLitSpeciesIds(sightings: readonly Sighting[]): ReadonlySet<string> {
+  return new Set(sightings.flatMap(({ speciesId }) => findSpecies(speciesId)?.id ?? []));
+}
+
 export function useLitSpeciesIds(): ReadonlySet<string> {
   const sightings = useUserData((state) => state.sightings);
-  return useMemo(
-    () => new Set(sightings.flatMap(({ speciesId }) => findSpecies(speciesId)?.id ?? [])),
-    [sightings],
-  );
+  return useMemo(() => createLitSpeciesIds(sightings), [sightings]);
 }
 
 /** Most recently starred first. Excludes stored ids that the catalog does not have. */

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-/** Mirrors the result of the worklet `getValue` in React state; renders only when it changes. */
-export function useWorkletValue<Value extends string | number | boolean>(
+/**
+ * Mirrors the result of the worklet `getValue` in React state; renders only when it changes.
+ * If `getValue` can return null, `initialValue` must be null.
+ */
+export function useWorkletValue<Value extends string | number | boolean | null>(
   getValue: () => Value,
   initialValue: Value,
 ): Value {

@@ -28,6 +28,10 @@ export interface UserDataState extends UserData {
 
 export type UserDataStore = StoreApi<UserDataState>;
 
+export function selectIsLit({ sightings }: UserData, speciesId: string): boolean {
+  return sightings.some((sighting) => sighting.speciesId === speciesId);
+}
+
 export function createUserDataStore({
   storage,
   clock,
@@ -80,10 +84,9 @@ export function createUserDataStore({
       },
 
       recordSighting(speciesId) {
-        const { sightings } = get();
-        if (!sightings.some((sighting) => sighting.speciesId === speciesId)) {
+        if (!selectIsLit(get(), speciesId)) {
           setValue('sightings', [
-            ...sightings,
+            ...get().sightings,
             { speciesId, litAt: clock.getCurrentDate().toISOString() },
           ]);
         }

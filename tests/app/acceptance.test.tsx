@@ -133,7 +133,7 @@ test('8. the feed scale increases monotonically and ends in the abyss', async ()
   const depthsM = readings.map((text) => Number.parseInt(text.replace(',', '')));
   expect(depthsM).toEqual([...depthsM].sort((a, b) => a - b));
   expect(depthsM.at(-1)).toBeGreaterThan(2000);
-  expect(screen.getByLabelText('Depth scale: Abyss')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Depth .+, Abyss$/)).toBeOnTheScreen();
 });
 
 test('9. starred species appear newest first, and unstarring removes one', async () => {

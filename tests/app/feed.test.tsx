@@ -6,13 +6,14 @@ import { speciesList } from '@/data/catalog';
 import {
   getFeedItems,
   openFeed,
+  readFeedDepth,
   ROW_HEIGHT,
   scrollFeed,
   scrollFeedToIndex,
   selectRegion,
 } from '../support/feed';
 import { isStarLit } from '../support/map';
-import { createServices, INCLUDE_HIDDEN, pressControl, readLiveText } from '../support/renderApp';
+import { createServices, INCLUDE_HIDDEN, pressControl } from '../support/renderApp';
 
 const getCardSpecies = () => getFeedItems().flatMap((item) => item.species ?? []);
 const findIndex = (key) => getFeedItems().findIndex((item) => item.key === key);
@@ -61,7 +62,7 @@ describe('unknown depth', () => {
 
   test('the scale shows no figure over a card with no depth', async () => {
     await scrollFeedToIndex(2);
-    expect(readLiveText('feed-depth')).toBe('—');
+    expect(readFeedDepth()).toBe('—');
   });
 });
 
@@ -69,7 +70,7 @@ test('the scale is right after a jump back up', async () => {
   await openFeed();
   const readings = await scrollFeedToIndex(12);
   await scrollFeed(4 * ROW_HEIGHT);
-  expect(readLiveText('feed-depth')).toBe(readings[4]);
+  expect(readFeedDepth()).toBe(readings[4]);
 });
 
 test('the water is darker in the twilight zone than at the top', async () => {
@@ -114,11 +115,11 @@ describe('region filter', () => {
 
   test('after the empty state the scale starts at the top again', async () => {
     await scrollFeed(0);
-    const topReading = readLiveText('feed-depth');
+    const topReading = readFeedDepth();
     await scrollFeedToIndex(getFeedItems().length - 1);
     await pressControl('River dolphins');
     await pressControl('Show all families');
-    expect(readLiveText('feed-depth')).toBe(topReading);
+    expect(readFeedDepth()).toBe(topReading);
   });
 
   test('the empty state clears the families and keeps the region', async () => {

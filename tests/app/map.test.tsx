@@ -60,7 +60,8 @@ describe('hint', () => {
 describe('stars', () => {
   test('the overview shows all 48 at once', async () => {
     await renderApp();
-    expect(screen.getAllByTestId('overview-dot', INCLUDE_HIDDEN)).toHaveLength(48);
+    const paths = screen.getAllByTestId('overview-dots', INCLUDE_HIDDEN);
+    expect(paths.flatMap((path) => path.props.d.match(/M/g))).toHaveLength(48);
   });
 
   test('lit stars are joined only within a family', async () => {
@@ -162,7 +163,7 @@ describe('preview', () => {
       await openDetail(speciesId);
       await pressControl('Show on map');
       emitLayout(screen.getByTestId('preview-content'), { width: MAP_SIZE.width, height: 284 });
-      await advanceTime(800);
+      await advanceTime(1000);
       const visibleHeight = MAP_SIZE.height - HEADER_HEIGHT - 300;
       expect(getStarPoint(speciesId)).toEqual({
         x: expect.closeTo(VIEWPORT.width / 2),

@@ -117,7 +117,7 @@ describe('ruler', () => {
     [201, '201 m', 'Twilight'],
     [2000, '2,000 m', 'Deep'],
     [2500, '2,500 m', 'Abyss'],
-    [3100, '—', 'Unknown'],
+    [3100, '– m', 'Unknown'],
   ])('at %d m it reads %s, %s', async (depthM, depth, zone) => {
     await panToDepth(depthM);
     expect(readRuler()).toEqual({ depth, zone });

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, emitLayout, pressControl, readLiveText, renderApp } from './renderApp';
+import { advanceTime, emitLayout, pressControl, renderApp } from './renderApp';
 
 export const ROW_HEIGHT = 260;
 const LIST_SIZE = { width: 390, height: 600 };
 
 const getList = () => screen.getByTestId('feed-list');
+
+export function readFeedDepth() {
+  return screen.getByTestId('feed-depth').props.children;
+}
 
 export function getFeedItems() {
   return getList().props.data;
@@ -50,7 +54,7 @@ export async function scrollFeedToIndex(index) {
   const readings = [];
   for (let rowIndex = 0; rowIndex <= index; rowIndex += 1) {
     await scrollFeed(rowIndex * ROW_HEIGHT);
-    readings.push(readLiveText('feed-depth'));
+    readings.push(readFeedDepth());
   }
   return readings;
 }

@@ -10,8 +10,9 @@ import { RULER_WIDTH } from '@/screens/map/DepthRuler';
 import { LENGTH_AXIS_HEIGHT } from '@/screens/map/LengthAxis';
 import { mapTargets, maxMapY } from '@/screens/map/mapContent';
 import { HEADER_HEIGHT } from '@/screens/map/MapHeader';
+import { typography } from '@/theme';
 
-import { advanceTime, INCLUDE_HIDDEN, MAP_SIZE, pressControl, readLiveText } from './renderApp';
+import { advanceTime, INCLUDE_HIDDEN, MAP_SIZE, pressControl } from './renderApp';
 
 export const VIEWPORT = {
   width: MAP_SIZE.width - RULER_WIDTH,
@@ -55,9 +56,15 @@ export function getStarPoint(speciesId) {
   return { x: x + offsetX, y: y + offsetY };
 }
 
+/** The row of a counter column that is behind the window. */
+function readDigit(column) {
+  const rows = column.findByType('Text').props.children.split('\n');
+  return rows[Math.round(-getTranslation(column).y / typography.diagramFigure.style.lineHeight)];
+}
+
 export function readRuler() {
   return {
-    depth: readLiveText('ruler-depth'),
+    depth: `${screen.getAllByTestId('depth-digit', INCLUDE_HIDDEN).map(readDigit).join('')} m`,
     zone: screen.getByTestId('ruler-zone', INCLUDE_HIDDEN).props.children,
   };
 }

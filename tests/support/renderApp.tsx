@@ -49,11 +49,6 @@ export async function pressControl(label) {
 
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
-/** The current text of a `LiveText`, which changes without a render. */
-export function readLiveText(testId) {
-  return screen.getByTestId(testId, INCLUDE_HIDDEN).props.jestAnimatedProps.value.text;
-}
-
 export async function relaunchApp(services) {
   screen.unmount();
   await renderApp(services);

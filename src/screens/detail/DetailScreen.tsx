@@ -1,8 +1,8 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/Deferred';
 import { getSpecies } from '@/data/catalog';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
@@ -24,7 +24,7 @@ export function DetailScreen({ route }: RootScreenProps<'Detail'>) {
 function SpeciesDetail({ species }: { species: Species }) {
   const insets = useSafeAreaInsets();
   const isNewSighting = useSighting(species);
-  const isFirstFrameDone = useDeferredValue(true, false);
+
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   return (
@@ -36,9 +36,13 @@ function SpeciesDetail({ species }: { species: Species }) {
       >
         <DetailHero species={species} isNewSighting={isNewSighting} />
         <View style={styles.sections}>
-          <MetricCards species={species} />
-          <IdentificationSection species={species} />
-          {isFirstFrameDone && <DetailSections species={species} />}
+          <Deferred>
+            <MetricCards species={species} />
+            <IdentificationSection species={species} />
+            <Deferred>
+              <DetailSections species={species} />
+            </Deferred>
+          </Deferred>
         </View>
       </Animated.ScrollView>
     </View>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -21,7 +20,7 @@ import { SourcesSection } from './SourcesSection';
 import { StatusSection } from './StatusSection';
 
 /** The sections that start below the first screenful. */
-export const DetailSections = memo(function DetailSections({ species }: { species: Species }) {
+export function DetailSections({ species }: { species: Species }) {
   const showOnMap = useShowOnMap();
   const { blow } = species;
   return (
@@ -70,7 +69,7 @@ export const DetailSections = memo(function DetailSections({ species }: { specie
       <SourcesSection sources={species.sources} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },

@@ -3,12 +3,11 @@ import Animated, {
   type DerivedValue,
   interpolate,
   useAnimatedStyle,
-  useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { LiveText } from '@/components/LiveText';
+
 import { Tag } from '@/components/Tag';
 import { DEPTH_ZONES, getDepthZone } from '@/domain/depth';
 import { formatDepth } from '@/domain/format';
@@ -31,15 +30,13 @@ interface DepthScaleProps {
 
 export function DepthScale({ depthM, hasCards }: DepthScaleProps) {
   const trackWidth = useWindowDimensions().width - 2 * spacing.screen;
-  const depthText = useDerivedValue(() => {
-    const value = depthM.get();
-    return value === null ? '—' : formatDepth(value);
-  });
-  const zoneLabel = useWorkletValue(() => {
+  // The depth changes once per card, so it is ordinary text.
+  const cardDepthM = useWorkletValue(() => {
     'worklet';
-    const value = depthM.get();
-    return value === null ? UNKNOWN_LABEL : getDepthZone(value).label;
-  }, 'Sunlit');
+    return depthM.get();
+  }, null);
+  const depthText = cardDepthM === null ? '—' : formatDepth(cardDepthM);
+  const zoneLabel = cardDepthM === null ? UNKNOWN_LABEL : getDepthZone(cardDepthM).label;
   const markerStyle = useAnimatedStyle(() => {
     const fraction = interpolate(depthM.get() ?? 0, BOUNDARY_DEPTHS_M, BOUNDARY_FRACTIONS);
     return {
@@ -51,9 +48,16 @@ export function DepthScale({ depthM, hasCards }: DepthScaleProps) {
   });
 
   return (
-    <View accessible role="group" aria-label={`Depth scale: ${zoneLabel}`} style={styles.scale}>
+    <View
+      accessible
+      role="group"
+      aria-label={cardDepthM === null ? UNKNOWN_LABEL : `Depth ${depthText}, ${zoneLabel}`}
+      style={styles.scale}
+    >
       <View style={styles.readout}>
-        <LiveText testID="feed-depth" text={depthText} variant="display" style={styles.depth} />
+        <AppText testID="feed-depth" variant="display">
+          {depthText}
+        </AppText>
         {hasCards && (
           <Tag
             label={zoneLabel}
@@ -89,7 +93,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   readout: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  depth: { width: '56%' },
+
   zones: { flexDirection: 'row', gap: 2 },
   zone: { flex: 1, gap: 7 },
   track: { height: TRACK_HEIGHT, borderRadius: radius.pill },

@@ -83,8 +83,8 @@ export function FeedList({
       renderItem={renderItem}
       ListFooterComponent={footer}
       initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      windowSize={9}
+      maxToRenderPerBatch={4}
+      windowSize={13}
       onScroll={onScroll}
       onLayout={handleLayout}
     />

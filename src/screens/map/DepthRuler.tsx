@@ -1,10 +1,14 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-import { LiveText } from '@/components/LiveText';
+
 import {
   type Camera,
   centerCameraOnDepth,
@@ -14,14 +18,16 @@ import {
   zoomCamera,
 } from '@/domain/camera';
 import { MAX_DEPTH_M } from '@/domain/depth';
-import { getRulerReading } from '@/domain/rulerReading';
+import { formatDepth } from '@/domain/format';
+import { getRulerDepthM, getRulerZoneLabel } from '@/domain/rulerReading';
 import { useWorkletValue } from '@/hooks/useWorkletValue';
 import { applyAlpha, colors, durationsMs } from '@/theme';
 
+import { DepthCounter } from './DepthCounter';
 import { OVERVIEW_PADDING, OVERVIEW_WIDTH, RulerOverview } from './RulerOverview';
 import { type MapCamera, readCamera } from './useMapCamera';
 
-export const RULER_WIDTH = 64;
+export const RULER_WIDTH = 66;
 
 const READOUT_HEIGHT = 42;
 const BOTTOM_PADDING = 12;
@@ -44,29 +50,34 @@ interface DepthRulerProps {
   familyIds: readonly string[];
 }
 
-function Readout({ camera }: { camera: MapCamera }) {
-  const { viewport, values } = camera;
-  const depthText = useDerivedValue(() => getRulerReading(readCamera(values), viewport).depthText);
+function ZoneLabel({ depthM }: { depthM: DerivedValue<number | null> }) {
   const zoneLabel = useWorkletValue(() => {
     'worklet';
-    return getRulerReading(readCamera(values), viewport).zoneLabel;
+    return getRulerZoneLabel(depthM.get());
   }, 'Sunlit');
   return (
-    <View aria-hidden style={styles.readout}>
-      <LiveText
-        testID="ruler-depth"
-        text={depthText}
-        variant="diagramFigure"
-        style={styles.depth}
-      />
-      <AppText testID="ruler-zone" variant="diagramCapitals" color="accent">
-        {zoneLabel}
-      </AppText>
-    </View>
+    <AppText testID="ruler-zone" variant="diagramCapitals" color="accent">
+      {zoneLabel}
+    </AppText>
   );
 }
 
-export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
+const Readout = memo(function Readout({ camera }: { camera: MapCamera }) {
+  const { viewport, values } = camera;
+  const depthM = useDerivedValue(() => getRulerDepthM(readCamera(values), viewport));
+  return (
+    <View aria-hidden style={styles.readout}>
+      <DepthCounter depthM={depthM} />
+      <ZoneLabel depthM={depthM} />
+    </View>
+  );
+});
+
+export const DepthRuler = memo(function DepthRuler({
+  camera,
+  idleCamera,
+  familyIds,
+}: DepthRulerProps) {
   const { viewport, values, setCamera, notifyIdle, animateCameraTo } = camera;
   const overviewHeight = viewport.height - READOUT_HEIGHT;
   const scaleY = (overviewHeight - OVERVIEW_PADDING - BOTTOM_PADDING) / viewport.maxMapY;
@@ -99,11 +110,12 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
     MIN_THUMB_HEIGHT,
     (viewport.height / getMapScale(viewport, idleCamera.zoom).y) * scaleY,
   );
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: (getCenterDepthM(readCamera(values), viewport) / MAX_DEPTH_M) * scaleY },
-    ],
-  }));
+  // Rounded to half points, so that a slow drag does not update the thumb in every frame.
+  const thumbY = useDerivedValue(
+    () =>
+      Math.round((getCenterDepthM(readCamera(values), viewport) / MAX_DEPTH_M) * scaleY * 2) / 2,
+  );
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateY: thumbY.get() }] }));
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
     const current = readCamera(values);
@@ -118,7 +130,7 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
     animateCameraTo(camerasByAction[actionName] ?? current, durationsMs.fade);
   }
 
-  const reading = getRulerReading(idleCamera, viewport);
+  const idleDepthM = getRulerDepthM(idleCamera, viewport);
   return (
     <View style={styles.ruler}>
       <View
@@ -128,8 +140,12 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
         aria-label="Depth"
         aria-valuemin={0}
         aria-valuemax={MAX_DEPTH_M}
-        aria-valuenow={reading.depthM}
-        aria-valuetext={reading.description}
+        aria-valuenow={idleDepthM ?? MAX_DEPTH_M}
+        aria-valuetext={
+          idleDepthM === null
+            ? 'Depth unknown'
+            : `${formatDepth(idleDepthM)}, ${getRulerZoneLabel(idleDepthM)}`
+        }
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         style={StyleSheet.absoluteFill}
@@ -149,12 +165,11 @@ export function DepthRuler({ camera, idleCamera, familyIds }: DepthRulerProps) {
       </GestureDetector>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ruler: { width: RULER_WIDTH },
-  readout: { height: READOUT_HEIGHT, alignItems: 'center' },
-  depth: { width: RULER_WIDTH, textAlign: 'center' },
+  readout: { height: READOUT_HEIGHT, alignItems: 'flex-end', paddingRight: 5 },
   overview: { alignItems: 'center' },
   thumb: {
     position: 'absolute',

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import { useLitSpeciesIds } from '@/hooks/useUserData';
+
 import { colors, radius, spacing } from '@/theme';
+
+import { useMapLitSpeciesIds } from './useMapLitSpeciesIds';
 
 /** Explains the map until the first star is lit, or until it is closed. */
 export function MapHint() {
-  const hasLitStar = useLitSpeciesIds().size > 0;
+  const hasLitStar = useMapLitSpeciesIds().size > 0;
   const [isDismissed, setIsDismissed] = useState(false);
   if (hasLitStar || isDismissed) {
     return null;

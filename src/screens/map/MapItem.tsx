@@ -4,10 +4,10 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 
 import { getCulledZoom, type MapPosition, projectToLayer } from '@/domain/camera';
 
-import { type MapCamera, readCamera } from './useMapCamera';
+import { COARSE_OFFSET_STEP, type MapCamera } from './useMapCamera';
 
-/** Exceeds the header's height plus the extent of an item, so that no culled item is visible. */
-const CULLING_MARGIN = 240;
+/** The unscrimmed part of the header, an item's extent and the coarse offset's error. */
+const CULLING_MARGIN = 60 + 80 + COARSE_OFFSET_STEP / 2;
 
 interface MapItemProps extends MapPosition, ViewProps {
   camera: MapCamera;
@@ -16,10 +16,12 @@ interface MapItemProps extends MapPosition, ViewProps {
 
 /** Positions its top-left corner in a `MapLayer`. It is translated, never scaled. */
 export function MapItem({ camera, mapX, mapY, style, ...props }: MapItemProps) {
-  const { viewport, values } = camera;
-  const zoom = useDerivedValue(() =>
-    getCulledZoom(mapY, viewport, readCamera(values), CULLING_MARGIN),
-  );
+  const { viewport, coarseOffsetY } = camera;
+  const cameraZoom = camera.values.zoom;
+  const zoom = useDerivedValue(() => {
+    const coarseCamera = { offsetX: 0, offsetY: coarseOffsetY.get(), zoom: cameraZoom.get() };
+    return getCulledZoom(mapY, viewport, coarseCamera, CULLING_MARGIN);
+  });
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = projectToLayer({ mapX, mapY }, viewport, zoom.get());
     return { transform: [{ translateX: x }, { translateY: y }] };

@@ -18,11 +18,11 @@ interface MapLayerProps {
 export function MapLayer({ camera, axes, ...props }: MapLayerProps) {
   const { viewport } = camera;
   const { offsetX, offsetY } = camera.values;
+  // The style captures only the offsets that it follows, and is updated only for those.
+  const x = axes === 'y' ? null : offsetX;
+  const y = axes === 'x' ? null : offsetY;
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: axes === 'y' ? 0 : offsetX.get() },
-      { translateY: axes === 'x' ? 0 : offsetY.get() },
-    ],
+    transform: [{ translateX: x?.get() ?? 0 }, { translateY: y?.get() ?? 0 }],
   }));
   // The layer draws nothing itself. It spans its children so that a screen reader can find them.
   const maxScale = getMapScale(viewport, MAX_ZOOM);

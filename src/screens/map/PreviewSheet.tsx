@@ -2,10 +2,12 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useBackButton } from '@/hooks/useBackButton';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { colors, durationsMs, radius, spacing } from '@/theme';
 
@@ -35,6 +37,12 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: PreviewSheetProps) {
   const { onClose, target } = contentProps;
   useBackButton(onClose);
+  const [contentSize, handleLayout] = useLayoutSize();
+  useEffect(() => {
+    if (contentSize) {
+      onHeightChange(contentSize.height + HANDLE_HEIGHT);
+    }
+  }, [contentSize, onHeightChange]);
   const [titleRef, focusTitle] = useScreenReaderFocus();
   return (
     <Animated.View
@@ -58,7 +66,7 @@ export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: Pre
       >
         <BottomSheetView
           testID="preview-content"
-          onLayout={(event) => onHeightChange(event.nativeEvent.layout.height + HANDLE_HEIGHT)}
+          onLayout={handleLayout}
           style={{ maxHeight: maxHeight - HANDLE_HEIGHT }}
         >
           <PreviewContent titleRef={titleRef} {...contentProps} />

@@ -1,12 +1,15 @@
 import { memo } from 'react';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
-import { getFamily, speciesList } from '@/data/catalog';
+import { families, getFamily, speciesList } from '@/data/catalog';
 import { DEPTH_ZONES, getCombinedBand } from '@/domain/depth';
 import { filterSpecies, matchesFamilies } from '@/domain/filter';
 import { getMapY } from '@/domain/mapPosition';
-import { useLitSpeciesIds } from '@/hooks/useUserData';
+
 import { colors, zoneColors } from '@/theme';
+import type { Species } from '@/types/species';
+
+import { useMapLitSpeciesIds } from './useMapLitSpeciesIds';
 
 export const OVERVIEW_WIDTH = 48;
 /** Points above 0 m, so that a dot at the surface is not clipped. */
@@ -16,6 +19,16 @@ const DOTS_LEFT = 5;
 const DOTS_WIDTH = 32;
 const TRACK_LEFT = 42;
 const MAX_BAND_WIDTH = 8;
+
+const DOT_STYLES = { dim: { diameter: 2.6, opacity: 0.6 }, lit: { diameter: 3.4, opacity: 1 } };
+const FILTERED_DOT_OPACITY = 0.12;
+
+/** One minute segment per species, which a round line cap draws as a dot. */
+function createDotPath(members: Species[], scaleY: number): string {
+  return members
+    .map(({ mapX, mapY }) => `M${DOTS_LEFT + mapX * DOTS_WIDTH} ${mapY * scaleY}h0.1`)
+    .join('');
+}
 
 interface RulerOverviewProps {
   /** Points per unit of mapY. */
@@ -30,7 +43,7 @@ export const RulerOverview = memo(function RulerOverview({
   height,
   familyIds,
 }: RulerOverviewProps) {
-  const litSpeciesIds = useLitSpeciesIds();
+  const litSpeciesIds = useMapLitSpeciesIds();
   const bandWidth = Math.min(MAX_BAND_WIDTH, DOTS_WIDTH / familyIds.length);
   const bandsLeft = TRACK_LEFT - 3 - bandWidth * familyIds.length;
   return (
@@ -51,16 +64,10 @@ export const RulerOverview = memo(function RulerOverview({
           stroke={colors.border}
         />
       ))}
-      {DEPTH_ZONES.map(({ id, maxM }) => (
-        <Line
-          key={id}
-          x1={2}
-          x2={TRACK_LEFT - 2}
-          y1={getMapY(maxM) * scaleY}
-          y2={getMapY(maxM) * scaleY}
-          stroke={colors.border}
-        />
-      ))}
+      <Path
+        d={DEPTH_ZONES.map(({ maxM }) => `M2 ${getMapY(maxM) * scaleY}H${TRACK_LEFT - 2}`).join('')}
+        stroke={colors.border}
+      />
       {familyIds.map((familyId, index) => {
         const band = getCombinedBand(filterSpecies(speciesList, [familyId], null));
         return (
@@ -79,21 +86,28 @@ export const RulerOverview = memo(function RulerOverview({
           )
         );
       })}
-      {speciesList.map((species) => {
-        const isLit = litSpeciesIds.has(species.id);
-        const isEnabled = matchesFamilies(species, familyIds);
-        return (
-          <Circle
-            key={species.id}
-            testID="overview-dot"
-            cx={DOTS_LEFT + species.mapX * DOTS_WIDTH}
-            cy={species.mapY * scaleY}
-            r={isLit ? 1.7 : 1.3}
-            fill={getFamily(species.familyId).colorHex}
-            fillOpacity={isEnabled ? (isLit ? 1 : 0.6) : 0.12}
-          />
-        );
-      })}
+      {families.flatMap((family) =>
+        Object.entries(DOT_STYLES).map(([state, { diameter, opacity }]) => {
+          const members = filterSpecies(speciesList, [family.id], null).filter(
+            ({ id }) => litSpeciesIds.has(id) === (state === 'lit'),
+          );
+          return (
+            members[0] && (
+              <Path
+                key={`${family.id}-${state}`}
+                testID="overview-dots"
+                d={createDotPath(members, scaleY)}
+                stroke={family.colorHex}
+                strokeWidth={diameter}
+                strokeLinecap="round"
+                strokeOpacity={
+                  matchesFamilies(members[0], familyIds) ? opacity : FILTERED_DOT_OPACITY
+                }
+              />
+            )
+          );
+        }),
+      )}
     </Svg>
   );
 });

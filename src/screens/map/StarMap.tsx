@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Deferred } from '@/components/Deferred';
 import { WaterBackground } from '@/components/WaterBackground';
 import { type Camera, getCenterDepthM } from '@/domain/camera';
 import { findTargetsNear } from '@/domain/mapTargets';
@@ -83,7 +84,9 @@ export function StarMap({ width, height, focusSpeciesId, onFocusHandled }: StarM
         <GestureDetector gesture={gesture}>
           <Animated.View style={[styles.clip, { paddingTop: top }, contentStyle]}>
             <View style={styles.viewport}>
-              <DepthGuides camera={camera} />
+              <Deferred>
+                <DepthGuides camera={camera} />
+              </Deferred>
               <TargetLayer
                 camera={camera}
                 layoutZoom={idleCamera.zoom}

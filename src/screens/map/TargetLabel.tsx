@@ -1,3 +1,4 @@
+import { createContext, memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,13 +15,24 @@ const ALIGNMENTS = {
 /** Added to the estimated width, on the side away from the target, so that the text never wraps. */
 const EXTRA_WIDTH = 24;
 
+/** Labels by target id. A context, so that a new layout renders the labels and not their stars. */
+export const LabelsContext = createContext<ReadonlyMap<string, Label>>(new Map());
+
 interface TargetLabelProps {
   target: MapTarget;
-  label: Label;
   isEmphasized: boolean;
 }
 
-export function TargetLabel({ target, label, isEmphasized }: TargetLabelProps) {
+export function TargetLabel(props: TargetLabelProps) {
+  const label = use(LabelsContext).get(props.target.id);
+  return label && <LabelContent {...props} {...label} />;
+}
+
+const LabelContent = memo(function LabelContent({
+  target,
+  isEmphasized,
+  ...label
+}: TargetLabelProps & Label) {
   const { alignItems, paddingShare } = ALIGNMENTS[label.alignment];
   const [name, detail] = target.labelText.split('\n');
   const layout = {
@@ -47,7 +59,7 @@ export function TargetLabel({ target, label, isEmphasized }: TargetLabelProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Overlaps the illustration's transparent margin.

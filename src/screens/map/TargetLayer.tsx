@@ -1,16 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 
 import { layoutLabels } from '@/domain/labelLayout';
 import type { MapTarget } from '@/domain/mapTargets';
-import { useLitSpeciesIds } from '@/hooks/useUserData';
 
 import { Constellations } from './Constellations';
 import { getGuideAreas } from './DepthGuides';
 import { mapTargets } from './mapContent';
 import { MapLayer } from './MapLayer';
+import { LabelsContext } from './TargetLabel';
 import { TargetView } from './TargetView';
 import type { MapCamera } from './useMapCamera';
+import { useMapLitSpeciesIds } from './useMapLitSpeciesIds';
 import type { MapSelection } from './useMapSelection';
 
 interface TargetLayerProps {
@@ -22,17 +22,6 @@ interface TargetLayerProps {
   onActivate: (target: MapTarget) => void;
 }
 
-/** Holds its value while the map is covered, so that lighting a star renders no other star. */
-function useLitSpeciesIdsWhileFocused(): ReadonlySet<string> {
-  const litSpeciesIds = useLitSpeciesIds();
-  const isFocused = useIsFocused();
-  const [focusedLitSpeciesIds, setFocusedLitSpeciesIds] = useState(litSpeciesIds);
-  if (isFocused && focusedLitSpeciesIds !== litSpeciesIds) {
-    setFocusedLitSpeciesIds(litSpeciesIds);
-  }
-  return focusedLitSpeciesIds;
-}
-
 export const TargetLayer = memo(function TargetLayer({
   camera,
   layoutZoom,
@@ -41,7 +30,7 @@ export const TargetLayer = memo(function TargetLayer({
   onActivate,
 }: TargetLayerProps) {
   const { viewport } = camera;
-  const litSpeciesIds = useLitSpeciesIdsWhileFocused();
+  const litSpeciesIds = useMapLitSpeciesIds();
   const selectedTargetId = selection?.target.id ?? null;
 
   const labels = useMemo(
@@ -64,17 +53,19 @@ export const TargetLayer = memo(function TargetLayer({
   return (
     <MapLayer camera={camera} axes="xy" testID="target-layer">
       <Constellations camera={camera} litStars={litStars} layoutZoom={layoutZoom} />
-      {mapTargets.map((target) => (
-        <TargetView
-          key={target.id}
-          camera={camera}
-          target={target}
-          label={labels.get(target.id)}
-          isEnabled={enabledTargets.includes(target)}
-          selectionNumber={selection?.target === target ? selection.sequenceNumber : null}
-          onActivate={onActivate}
-        />
-      ))}
+      <LabelsContext value={labels}>
+        {mapTargets.map((target) => (
+          <TargetView
+            key={target.id}
+            camera={camera}
+            target={target}
+
+            isEnabled={enabledTargets.includes(target)}
+            selectionNumber={selection?.target === target ? selection.sequenceNumber : null}
+            onActivate={onActivate}
+          />
+        ))}
+      </LabelsContext>
     </MapLayer>
   );
 });

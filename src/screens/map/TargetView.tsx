@@ -1,6 +1,5 @@
 import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { MaxDiveSymbol } from '@/components/MaxDiveSymbol';
 import { Pulse, usePulseProgress } from '@/components/Pulse';
@@ -8,7 +7,7 @@ import { Star } from '@/components/Star';
 import { getFamily } from '@/data/catalog';
 import { getMapBand } from '@/domain/depth';
 import { formatDepth, formatDepthBand, formatLength, formatLitState } from '@/domain/format';
-import type { Label } from '@/domain/labelLayout';
+
 import type { MapTarget } from '@/domain/mapTargets';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { useIsLit } from '@/hooks/useUserData';
@@ -26,7 +25,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 interface TargetViewProps {
   camera: MapCamera;
   target: MapTarget;
-  label: Label | undefined;
+
   isEnabled: boolean;
   /** Null unless selected. A new number replays the pulse. */
   selectionNumber: number | null;
@@ -56,17 +55,9 @@ function SelectionRing({ colorHex, diameter }: { colorHex: string; diameter: num
   );
 }
 
-/** The layout creates new label objects, so labels are compared by value. */
-function arePropsEqual(
-  { label, ...props }: TargetViewProps,
-  { label: nextLabel, ...nextProps }: TargetViewProps,
-): boolean {
-  return shallow(label, nextLabel) && shallow(props, nextProps);
-}
-
 /** A star or a record-dive marker. Touches are handled by the map's own tap gesture. */
 export const TargetView = memo(function TargetView(props: TargetViewProps) {
-  const { camera, target, label, isEnabled, selectionNumber, onActivate } = props;
+  const { camera, target, isEnabled, selectionNumber, onActivate } = props;
   const isSelected = selectionNumber !== null;
   const { species } = target;
   const { colorHex } = getFamily(species.familyId);
@@ -109,10 +100,10 @@ export const TargetView = memo(function TargetView(props: TargetViewProps) {
       ) : (
         <MaxDiveSymbol colorHex={colorHex} />
       )}
-      {label && <TargetLabel target={target} label={label} isEmphasized={isLit || isSelected} />}
+      <TargetLabel target={target} isEmphasized={isLit || isSelected} />
     </MapItem>
   );
-}, arePropsEqual);
+});
 
 const styles = StyleSheet.create({
   target: {

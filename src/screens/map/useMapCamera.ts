@@ -1,9 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import {
   cancelAnimation,
+  type DerivedValue,
   Easing,
   ReduceMotion,
   type SharedValue,
+  useDerivedValue,
   useReducedMotion,
   useSharedValue,
   withDecay,
@@ -28,6 +30,8 @@ export type CameraValues = { [Field in keyof Camera]: SharedValue<number> };
 export interface MapCamera {
   viewport: Viewport;
   values: CameraValues;
+  /** `offsetY` rounded to `COARSE_OFFSET_STEP`, for work that a pan need not repeat in every frame. */
+  coarseOffsetY: DerivedValue<number>;
   /** Opacity of the map's content; under reduced motion it fades in instead of a flight. */
   contentOpacity: SharedValue<number>;
   setCamera: (camera: Camera) => void;
@@ -44,6 +48,8 @@ export function readCamera(values: CameraValues): Camera {
   return { offsetX: values.offsetX.get(), offsetY: values.offsetY.get(), zoom: values.zoom.get() };
 }
 
+export const COARSE_OFFSET_STEP = 160;
+
 const FLIGHT_EASING = Easing.bezier(0.4, 0, 0.1, 1);
 
 /** `idleCamera` is the camera at the end of the last gesture or animation. */
@@ -51,6 +57,9 @@ export function useMapCamera(viewport: Viewport): { camera: MapCamera; idleCamer
   const offsetX = useSharedValue(INITIAL_CAMERA.offsetX);
   const offsetY = useSharedValue(INITIAL_CAMERA.offsetY);
   const zoom = useSharedValue(INITIAL_CAMERA.zoom);
+  const coarseOffsetY = useDerivedValue(
+    () => Math.round(offsetY.get() / COARSE_OFFSET_STEP) * COARSE_OFFSET_STEP,
+  );
   const contentOpacity = useSharedValue(1);
   const isMotionReduced = useReducedMotion();
   const [idleCamera, setIdleCamera] = useState(INITIAL_CAMERA);
@@ -127,6 +136,7 @@ export function useMapCamera(viewport: Viewport): { camera: MapCamera; idleCamer
     return {
       viewport,
       values,
+      coarseOffsetY,
       contentOpacity,
       setCamera,
       stopCamera,
@@ -135,7 +145,7 @@ export function useMapCamera(viewport: Viewport): { camera: MapCamera; idleCamer
       resetCamera,
       notifyIdle,
     };
-  }, [viewport, offsetX, offsetY, zoom, contentOpacity, isMotionReduced]);
+  }, [viewport, offsetX, offsetY, zoom, coarseOffsetY, contentOpacity, isMotionReduced]);
 
   // The bounds depend on the viewport, which changes when the window is resized.
   useEffect(
@@ -143,5 +153,6 @@ export function useMapCamera(viewport: Viewport): { camera: MapCamera; idleCamer
     [camera],
   );
 
-  return { camera, idleCamera };
+  // Deferred, so that laying out the labels yields to the next gesture.
+  return { camera, idleCamera: useDeferredValue(idleCamera) };
 }

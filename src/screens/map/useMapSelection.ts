@@ -66,16 +66,24 @@ export function useSelectionCamera(
       return;
     }
     const { viewport, values, animateCameraTo } = camera;
-    if (selection.cameraMode === 'focus') {
-      animateCameraTo(
-        createFocusCamera(selection.target, viewport, FOCUS_ZOOM, visibleHeight),
-        durationsMs.cameraFlight,
-      );
-    } else {
-      animateCameraTo(
-        revealPosition(readCamera(values), selection.target, viewport, visibleHeight),
-        durationsMs.cameraReset,
-      );
-    }
+    const { target, cameraMode } = selection;
+    // The delay lets the previous screen fade out, and the preview report its height, before the flight.
+    const timeoutId = setTimeout(
+      () => {
+        if (cameraMode === 'focus') {
+          animateCameraTo(
+            createFocusCamera(target, viewport, FOCUS_ZOOM, visibleHeight),
+            durationsMs.cameraFlight,
+          );
+        } else {
+          animateCameraTo(
+            revealPosition(readCamera(values), target, viewport, visibleHeight),
+            durationsMs.cameraReset,
+          );
+        }
+      },
+      cameraMode === 'focus' ? durationsMs.fade : 0,
+    );
+    return () => clearTimeout(timeoutId);
   }, [camera, selection, visibleHeight]);
 }
