@@ -33,7 +33,7 @@ export function StarShape({
   isDashed = false,
   dimOpacity = DIM_OPACITY,
 }: StarShapeProps) {
-  const id = useId();
+  const gradientId = `star${useId()}`;
   const outline = isDashed && (
     <Circle
       r={radius + 2}
@@ -54,24 +54,20 @@ export function StarShape({
     );
   }
   const glowRadius = getGlowRadius(radius);
-  const glowId = `glow${id}`;
-  const coreId = `core${id}`;
+  const edgeOffset = radius / glowRadius;
   return (
     <>
       <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset={0.2} stopColor={colorHex} stopOpacity={0.7} />
-          <Stop offset={0.5} stopColor={colorHex} stopOpacity={0.2} />
+        {/* The white core, the coloured disc and the glow, from the centre outwards. */}
+        <RadialGradient id={gradientId}>
+          <Stop offset={edgeOffset * 0.3} stopColor={colors.starCore} />
+          <Stop offset={edgeOffset * 0.8} stopColor={colorHex} />
+          <Stop offset={edgeOffset * 1.08} stopColor={colorHex} stopOpacity={0.45} />
+          <Stop offset={0.6} stopColor={colorHex} stopOpacity={0.14} />
           <Stop offset={1} stopColor={colorHex} stopOpacity={0} />
         </RadialGradient>
-        <RadialGradient id={coreId}>
-          <Stop offset={0.3} stopColor={colors.starCore} />
-          <Stop offset={0.75} stopColor={colorHex} />
-          <Stop offset={1} stopColor={colorHex} stopOpacity={0.6} />
-        </RadialGradient>
       </Defs>
-      <Circle r={glowRadius} fill={`url(#${glowId})`} />
-      <Circle r={radius} fill={`url(#${coreId})`} />
+      <Circle r={glowRadius} fill={`url(#${gradientId})`} />
       <Path
         d={createSpikePath(radius * 1.4 + 5, radius * 0.07 + 0.55)}
         fill={colors.starCore}

@@ -7,7 +7,7 @@ export const MAX_ZOOM = 8;
 export const FOCUS_ZOOM = 4;
 
 /** The depth that the viewport's height spans at 1×. */
-const VIEWPORT_SPAN_M = 300;
+export const VIEWPORT_SPAN_M = 300;
 
 /** Points between the viewport's edges and the outermost stars, and the surface, at 1×. */
 export const SIDE_MARGIN = 26;

@@ -5,22 +5,26 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useUserData } from '@/hooks/useUserData';
-import { CompareScreen } from '@/screens/compare/CompareScreen';
-import { DetailScreen } from '@/screens/detail/DetailScreen';
-import { IntroScreen } from '@/screens/intro/IntroScreen';
-import { SearchScreen } from '@/screens/search/SearchScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { colors } from '@/theme';
 
 import { TabNavigator } from './TabNavigator';
+import {
+  loadCompareScreen,
+  loadDetailScreen,
+  loadIntroScreen,
+  loadSearchScreen,
+  loadSettingsScreen,
+} from './lazyScreens';
 import type { RootStackParamList } from './types';
 import { useNotificationTaps } from './useNotificationTaps';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const DETAIL_PRELOAD_DELAY_MS = 2000;
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -38,6 +42,12 @@ export function RootNavigator() {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useNotificationTaps(navigationRef, isReady && isIntroSeen);
+  // Detail is the usual next screen, so it is evaluated once the launch is over.
+  useEffect(() => {
+    const timeoutId = setTimeout(loadDetailScreen, DETAIL_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -50,13 +60,17 @@ export function RootNavigator() {
         {isIntroSeen ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
-            <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
-            <Stack.Screen name="Detail" component={DetailScreen} />
-            <Stack.Screen name="Compare" component={CompareScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Search"
+              getComponent={loadSearchScreen}
+              options={{ animation: 'fade' }}
+            />
+            <Stack.Screen name="Detail" getComponent={loadDetailScreen} />
+            <Stack.Screen name="Compare" getComponent={loadCompareScreen} />
+            <Stack.Screen name="Settings" getComponent={loadSettingsScreen} />
           </>
         ) : (
-          <Stack.Screen name="Intro" component={IntroScreen} />
+          <Stack.Screen name="Intro" getComponent={loadIntroScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import { CollectionScreen } from '@/screens/collection/CollectionScreen';
-import { FeedScreen } from '@/screens/feed/FeedScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 
+import { loadCollectionScreen, loadFeedScreen } from './lazyScreens';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -16,8 +15,8 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Feed" component={FeedScreen} />
-      <Tabs.Screen name="Collection" component={CollectionScreen} />
+      <Tabs.Screen name="Feed" getComponent={loadFeedScreen} />
+      <Tabs.Screen name="Collection" getComponent={loadCollectionScreen} />
     </Tabs.Navigator>
   );
 }

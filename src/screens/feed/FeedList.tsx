@@ -84,7 +84,8 @@ export function FeedList({
       ListFooterComponent={footer}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={13}
+      updateCellsBatchingPeriod={150}
+      windowSize={17}
       onScroll={onScroll}
       onLayout={handleLayout}
     />

@@ -9,6 +9,7 @@ import Animated, {
 
 import { AppText } from '@/components/AppText';
 
+import { Deferred } from '@/components/Deferred';
 import {
   type Camera,
   centerCameraOnDepth,
@@ -153,7 +154,9 @@ export const DepthRuler = memo(function DepthRuler({
       <Readout camera={camera} />
       <GestureDetector gesture={gesture}>
         <View aria-hidden testID="ruler-overview" collapsable={false} style={styles.overview}>
-          <RulerOverview scaleY={scaleY} height={overviewHeight} familyIds={familyIds} />
+          <Deferred>
+            <RulerOverview scaleY={scaleY} height={overviewHeight} familyIds={familyIds} />
+          </Deferred>
           <Animated.View
             style={[
               styles.thumb,
@@ -168,9 +171,9 @@ export const DepthRuler = memo(function DepthRuler({
 });
 
 const styles = StyleSheet.create({
-  ruler: { width: RULER_WIDTH },
+  ruler: { flex: 1, width: RULER_WIDTH },
   readout: { height: READOUT_HEIGHT, alignItems: 'flex-end', paddingRight: 5 },
-  overview: { alignItems: 'center' },
+  overview: { flex: 1, alignItems: 'center' },
   thumb: {
     position: 'absolute',
     width: OVERVIEW_WIDTH + 2,

@@ -15,8 +15,10 @@ const ALIGNMENTS = {
 /** Added to the estimated width, on the side away from the target, so that the text never wraps. */
 const EXTRA_WIDTH = 24;
 
+export const NO_LABELS: ReadonlyMap<string, Label> = new Map();
+
 /** Labels by target id. A context, so that a new layout renders the labels and not their stars. */
-export const LabelsContext = createContext<ReadonlyMap<string, Label>>(new Map());
+export const LabelsContext = createContext(NO_LABELS);
 
 interface TargetLabelProps {
   target: MapTarget;

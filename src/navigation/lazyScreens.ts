@@ -1,0 +1,11 @@
+// Each screen's modules are evaluated when it is first opened, so that they do not delay the map.
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` must be synchronous. */
+
+export const loadCollectionScreen = () =>
+  require('@/screens/collection/CollectionScreen').CollectionScreen;
+export const loadCompareScreen = () => require('@/screens/compare/CompareScreen').CompareScreen;
+export const loadDetailScreen = () => require('@/screens/detail/DetailScreen').DetailScreen;
+export const loadFeedScreen = () => require('@/screens/feed/FeedScreen').FeedScreen;
+export const loadIntroScreen = () => require('@/screens/intro/IntroScreen').IntroScreen;
+export const loadSearchScreen = () => require('@/screens/search/SearchScreen').SearchScreen;
+export const loadSettingsScreen = () => require('@/screens/settings/SettingsScreen').SettingsScreen;
