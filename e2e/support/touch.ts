@@ -14,7 +14,7 @@ interface TouchOptions {
 }
 
 /** Touches the screen at `getPoints(0)`, moves the touches to `getPoints(1)` and releases them. */
-export async function moveTouches(
+async function moveTouches(
   page: Page,
   getPoints: (progress: number) => Point[],
   { stepCount = 12, isFling = false }: TouchOptions = {},

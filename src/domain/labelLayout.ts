@@ -1,6 +1,6 @@
 import type { Point, Rectangle, Size } from '@/types/geometry';
 
-import { getMapScale, projectToLayer, SIDE_MARGIN, type Viewport } from './camera';
+import { clampNumber, getMapScale, projectToLayer, SIDE_MARGIN, type Viewport } from './camera';
 import type { MapTarget } from './mapTargets';
 
 export const LABEL_IMAGE_WIDTH = 76;
@@ -12,7 +12,7 @@ const MIN_LABEL_IMAGE_ZOOM = 3;
 const LABEL_GAPS = { dim: 4, lit: 7, selected: 12 };
 
 /** Points between a label and any other target, so that the label reads as belonging to its own. */
-const CLEARANCE = 2;
+const CLEARANCE = 1.5;
 const EDGE_PADDING = 3;
 
 /** The rectangle is relative to the centre of the label's target. */
@@ -57,30 +57,43 @@ export function hasOverlap(a: Rectangle, b: Rectangle): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-/** Right, left, below and above, then below and above shifted to either side. */
-function createCandidates({ width, height }: Size, distance: number, hasImage: boolean): Label[] {
-  const below = distance - 2;
-  const above = 2 - distance - height;
+/** Right, left, below and above. The last two shift sideways to stay within `xRange`. */
+function createCandidates(
+  { width, height }: Size,
+  distance: number,
+  xRange: [number, number],
+  hasImage: boolean,
+): Label[] {
+  const centeredX = clampNumber(-width / 2, xRange[0], xRange[1] - width);
   const positions: [number, number, Label['alignment']][] = [
     [distance, -height / 2, 'left'],
     [-distance - width, -height / 2, 'right'],
-    [-width / 2, below, 'center'],
-    [-width / 2, above, 'center'],
-    [-distance, below, 'left'],
-    [distance - width, below, 'right'],
-    [-distance, above, 'left'],
-    [distance - width, above, 'right'],
+    [centeredX, distance - 2, 'center'],
+    [centeredX, 2 - distance - height, 'center'],
   ];
-  return positions.map(([x, y, alignment]) => ({ x, y, width, height, alignment, hasImage }));
+  return positions
+    .filter(([x]) => x >= xRange[0] && x <= xRange[1] - width)
+    .map(([x, y, alignment]) => ({ x, y, width, height, alignment, hasImage }));
+}
+
+function getDistanceToRectangle(point: Point, { x, y, width, height }: Rectangle): number {
+  return Math.hypot(
+    point.x - clampNumber(point.x, x, x + width),
+    point.y - clampNumber(point.y, y, y + height),
+  );
 }
 
 function translateRectangle({ x, y, width, height }: Rectangle, origin: Point): Rectangle {
   return { x: x + origin.x, y: y + origin.y, width, height };
 }
 
+function getPriority({ kind, radius }: MapTarget): number {
+  return kind === 'star' ? radius : 0;
+}
+
 /**
  * Gives a label to each target where one fits, keyed by target id: the selected target first, then
- * lit stars, then larger ones. The layout is independent of the camera's offset.
+ * lit stars, then larger ones, then markers. The layout is independent of the camera's offset.
  */
 export function layoutLabels(input: LabelLayoutInput): Map<string, Label> {
   const { targets, litSpeciesIds, selectedTargetId, obstacles, viewport, zoom } = input;
@@ -90,36 +103,34 @@ export function layoutLabels(input: LabelLayoutInput): Map<string, Label> {
     .map((target) => {
       const isLit = target.kind === 'star' && litSpeciesIds.has(target.id);
       const gap = LABEL_GAPS[target.id === selectedTargetId ? 'selected' : isLit ? 'lit' : 'dim'];
-      const center = projectToLayer(target, viewport, zoom);
-      const radius = target.radius + CLEARANCE;
-      const bounds = translateRectangle(
-        { x: -radius, y: -radius, width: radius * 2, height: radius * 2 },
-        center,
-      );
-      return { target, isLit, gap, center, bounds };
+      return { target, isLit, gap, center: projectToLayer(target, viewport, zoom) };
     })
-    .sort((a, b) => b.gap - a.gap || b.target.radius - a.target.radius);
+    .sort((a, b) => b.gap - a.gap || getPriority(b.target) - getPriority(a.target));
 
-  const occupiedAreas = [...obstacles, ...entries.map((entry) => entry.bounds)];
+  const occupiedAreas = [...obstacles];
   const labels = new Map<string, Label>();
-  for (const { target, isLit, gap, center, bounds } of entries) {
+  for (const { target, isLit, gap, center } of entries) {
     const textSize = estimateTextSize(target.labelText);
     const imageSize = {
       width: Math.max(textSize.width, LABEL_IMAGE_WIDTH),
       height: textSize.height + LABEL_IMAGE_HEIGHT,
     };
     const distance = target.radius + gap;
+    const xRange: [number, number] = [minX - center.x, maxX - center.x];
     const candidates = [
-      ...(isLit && zoom >= MIN_LABEL_IMAGE_ZOOM ? createCandidates(imageSize, distance, true) : []),
-      ...createCandidates(textSize, distance, false),
+      ...(isLit && zoom >= MIN_LABEL_IMAGE_ZOOM
+        ? createCandidates(imageSize, distance, xRange, true)
+        : []),
+      ...createCandidates(textSize, distance, xRange, false),
     ];
     const label = candidates.find((candidate) => {
       const area = translateRectangle(candidate, center);
-      return (
-        area.x >= minX &&
-        area.x + area.width <= maxX &&
-        !occupiedAreas.some((occupied) => occupied !== bounds && hasOverlap(area, occupied))
+      const isNearOtherTarget = entries.some(
+        (other) =>
+          other.target !== target &&
+          getDistanceToRectangle(other.center, area) < other.target.radius + CLEARANCE,
       );
+      return !isNearOtherTarget && !occupiedAreas.some((occupied) => hasOverlap(area, occupied));
     });
     if (label) {
       labels.set(target.id, label);

@@ -65,5 +65,5 @@ export function DepthCounter({ depthM }: DepthCounterProps) {
 const styles = StyleSheet.create({
   counter: { height: lineHeight, flexDirection: 'row', overflow: 'hidden' },
 
-  unit: { marginLeft: 2 },
+  unit: { marginLeft: 3 },
 });

@@ -21,8 +21,8 @@ const WAVE_COUNT = 7;
 // `top` is relative to the guide's line. A landmark's text is above its line and a boundary's
 // caption below, so the two can share a depth.
 const SURFACE_AREA = { top: -SURFACE_MARGIN, width: Infinity, height: SURFACE_MARGIN };
-const LANDMARK_AREA = { top: -50, width: 132, height: 50 };
-const CAPTION_AREA = { top: 0, width: 150, height: 22 };
+const LANDMARK_AREA = { top: -64, width: 100, height: 64 };
+const CAPTION_AREA = { top: 0, width: 104, height: 22 };
 
 const BOUNDARIES = [
   ...DEPTH_ZONES.slice(1).map((zone) => ({ depthM: zone.minM, label: zone.label })),

@@ -28,7 +28,7 @@ import { DepthCounter } from './DepthCounter';
 import { OVERVIEW_PADDING, OVERVIEW_WIDTH, RulerOverview } from './RulerOverview';
 import { type MapCamera, readCamera } from './useMapCamera';
 
-export const RULER_WIDTH = 66;
+export const RULER_WIDTH = 68;
 
 const READOUT_HEIGHT = 42;
 const BOTTOM_PADDING = 12;
@@ -172,7 +172,7 @@ export const DepthRuler = memo(function DepthRuler({
 
 const styles = StyleSheet.create({
   ruler: { flex: 1, width: RULER_WIDTH },
-  readout: { height: READOUT_HEIGHT, alignItems: 'flex-end', paddingRight: 5 },
+  readout: { height: READOUT_HEIGHT, alignItems: 'flex-end', paddingRight: 4 },
   overview: { flex: 1, alignItems: 'center' },
   thumb: {
     position: 'absolute',

@@ -67,22 +67,18 @@ export function useSelectionCamera(
     }
     const { viewport, values, animateCameraTo } = camera;
     const { target, cameraMode } = selection;
-    // The delay lets the previous screen fade out, and the preview report its height, before the flight.
+    if (cameraMode === 'reveal') {
+      animateCameraTo(
+        revealPosition(readCamera(values), target, viewport, visibleHeight),
+        durationsMs.cameraReset,
+      );
+      return;
+    }
+    // The previous screen fades out, and the preview reports its height, before the flight starts.
+    const focusCamera = createFocusCamera(target, viewport, FOCUS_ZOOM, visibleHeight);
     const timeoutId = setTimeout(
-      () => {
-        if (cameraMode === 'focus') {
-          animateCameraTo(
-            createFocusCamera(target, viewport, FOCUS_ZOOM, visibleHeight),
-            durationsMs.cameraFlight,
-          );
-        } else {
-          animateCameraTo(
-            revealPosition(readCamera(values), target, viewport, visibleHeight),
-            durationsMs.cameraReset,
-          );
-        }
-      },
-      cameraMode === 'focus' ? durationsMs.fade : 0,
+      () => animateCameraTo(focusCamera, durationsMs.cameraFlight),
+      durationsMs.fade,
     );
     return () => clearTimeout(timeoutId);
   }, [camera, selection, visibleHeight]);
