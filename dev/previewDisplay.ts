@@ -6,8 +6,11 @@ import { typography } from '@/theme';
 function applyTextScale(textScale: number): void {
   Dimensions.get('window').fontScale = textScale;
   for (const { style, maxScale } of Object.values(typography)) {
-    style.fontSize *= Math.min(textScale, maxScale);
-    style.lineHeight *= Math.min(textScale, maxScale);
+    // Beyond `maxScale`, AppText sets the size itself.
+    if (textScale <= maxScale) {
+      style.fontSize *= textScale;
+      style.lineHeight *= textScale;
+    }
   }
 }
 

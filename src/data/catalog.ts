@@ -8,6 +8,8 @@ export const families: readonly Family[] = catalog.families;
 /** By family, then from the longest species to the shortest. The build validates each record. */
 export const speciesList = catalog.species as readonly Species[];
 
+export const COVERAGE_NOTE = `This guide covers ${speciesList.length} of the world’s 90-odd species.`;
+
 const speciesById = new Map(speciesList.map((species) => [species.id, species]));
 const familiesById = new Map(families.map((family) => [family.id, family]));
 

@@ -1,5 +1,6 @@
 import type { NameField, SearchIndex } from './searchIndex';
 import {
+  createContainedNameMatcher,
   createNameMatcher,
   createTermMatcher,
   MATCH_KINDS,
@@ -12,6 +13,7 @@ import { capQuery, getSourceRange, normaliseText, splitWords, type TextRange } f
 export { createSearchIndex } from './searchIndex';
 
 const MAX_RESULT_COUNT = 10;
+const PLURAL_PATTERN = /[a-z]{3}s$/;
 
 /** Primary names precede aliases. */
 const FIELD_RANKS: Record<NameField, number> = {
@@ -66,6 +68,25 @@ function findMatches(searchIndex: SearchIndex, matchName: NameMatcher): NameMatc
   return [...matchesBySpeciesId.values()].sort(compareMatches);
 }
 
+function isLiteralMatch(match: NameMatch | null | undefined): match is NameMatch {
+  return match?.kind === 'exact' || match?.kind === 'prefix' || match?.kind === 'substring';
+}
+
+/** A plural `query` that is neither in a species name nor a family's name also matches its singular. */
+function findNameMatches(searchIndex: SearchIndex, query: string): NameMatch[] {
+  const matchName = createNameMatcher(query);
+  const matches = findMatches(searchIndex, matchName);
+  const isFamilyName = matches[0]?.kind === 'family' && matches[0].name.text === query;
+  if (isLiteralMatch(matches[0]) || isFamilyName || !PLURAL_PATTERN.test(query)) {
+    return matches;
+  }
+  const matchSingular = createNameMatcher(query.slice(0, -1));
+  return findMatches(searchIndex, (name) => {
+    const singularMatch = matchSingular(name);
+    return isLiteralMatch(singularMatch) ? singularMatch : matchName(name);
+  });
+}
+
 function createResult(match: NameMatch): SearchResult {
   const { speciesId, field, sourceText } = match.name;
   return {
@@ -83,12 +104,15 @@ export function searchSpecies(searchIndex: SearchIndex, query: string): SearchRe
   if (normalisedQuery.text === '') {
     return [];
   }
-  let matches = findMatches(searchIndex, createNameMatcher(normalisedQuery.text));
+  let matches = findNameMatches(searchIndex, normalisedQuery.text);
   if (matches.length === 0) {
     matches = findMatches(searchIndex, createTermMatcher([normalisedQuery.text]));
   }
   if (matches.length === 0 && normalisedQuery.wordStarts.length > 1) {
     matches = findMatches(searchIndex, createTermMatcher(splitWords(normalisedQuery)));
+  }
+  if (matches.length === 0) {
+    matches = findMatches(searchIndex, createContainedNameMatcher(normalisedQuery));
   }
   return matches.slice(0, MAX_RESULT_COUNT).map(createResult);
 }

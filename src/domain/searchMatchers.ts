@@ -5,7 +5,7 @@ import {
   findNearestPrefix,
 } from './editDistance';
 import type { IndexedName } from './searchIndex';
-import type { TextRange } from './searchText';
+import type { NormalisedText, TextRange } from './searchText';
 
 /** From the best rank to the worst. */
 export const MATCH_KINDS = ['exact', 'prefix', 'substring', 'family', 'fuzzy'] as const;
@@ -134,5 +134,22 @@ export function createTermMatcher(terms: string[]): NameMatcher {
       match.end = Math.max(match.end, termMatch.end);
     }
     return match.distance <= maxDistance ? match : null;
+  };
+}
+
+/** Matches a name that makes up whole words of `query`. A longer name has a smaller distance. */
+export function createContainedNameMatcher({ text, wordStarts }: NormalisedText): NameMatcher {
+  return (name) => {
+    const start = isSpeciesName(name) ? text.indexOf(name.text) : -1;
+    const end = start + name.text.length;
+    return wordStarts.includes(start) && (end === text.length || wordStarts.includes(end))
+      ? {
+          name,
+          kind: 'fuzzy',
+          distance: text.length - name.text.length,
+          start: 0,
+          end: name.text.length,
+        }
+      : null;
   };
 }

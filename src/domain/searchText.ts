@@ -1,7 +1,7 @@
 export const MAX_QUERY_LENGTH = 40;
 
-/** Spaces, dashes and the minus sign. They separate words and are removed. */
-const SEPARATORS = /[\s\p{Pd}\u2212]/gu;
+/** Spaces, dashes, emoji and sentence punctuation. They separate words and are removed. */
+const SEPARATORS = /[\s\p{Pd}\u2212\p{So}.,;:!?()"“”。、「」《》]/gu;
 
 /** Diacritics, invisible format characters and every form of apostrophe. */
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'`\u2018\u2019\u201B\u2032\u02B9\u02BB\u02BC]/gu;

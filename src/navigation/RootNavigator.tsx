@@ -11,7 +11,6 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useUserData } from '@/hooks/useUserData';
 import { colors } from '@/theme';
 
-import { TabNavigator } from './TabNavigator';
 import {
   loadCompareScreen,
   loadDetailScreen,
@@ -19,6 +18,7 @@ import {
   loadSearchScreen,
   loadSettingsScreen,
 } from './lazyScreens';
+import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 import { useNotificationTaps } from './useNotificationTaps';
 

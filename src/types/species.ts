@@ -24,6 +24,7 @@ export const SOURCED_FIELDS = [
   'habitatDepth',
   'forageDepth',
   'maxDiveDepth',
+  'depthNote',
   'status',
   'range',
   'regions',

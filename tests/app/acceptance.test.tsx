@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { speciesList } from '@/data/catalog';
 import { INITIAL_CAMERA } from '@/domain/camera';
 
+import { createFakeServices } from '../../dev/fakes/services';
 import { getFeedItems, openFeed, scrollFeedToIndex } from '../support/feed';
 import {
   emitGesture,
@@ -21,7 +22,6 @@ import {
   VIEWPORT,
 } from '../support/map';
 import { openSettings } from '../support/openSettings';
-import { createFakeServices } from '../../dev/fakes/services';
 import {
   advanceTime,
   createServices,

@@ -287,3 +287,31 @@ describe('properties', () => {
     );
   });
 });
+
+describe('plurals', () => {
+  test.each(['minke whales', 'minkes'])('"%s" finds both minke whales', (query) => {
+    expect(getIds(searchCatalog(query)).slice(0, 2).sort()).toEqual([
+      'antarctic-minke-whale',
+      'common-minke-whale',
+    ]);
+  });
+
+  test('"whales" gives the same species as "whale"', () => {
+    expect(getIds(searchCatalog('whales'))).toEqual(getIds(searchCatalog('whale')));
+  });
+});
+
+test.each(['orca?', '"orca"', 'orca 🐋', '虎鲸。'])(
+  '%s is an exact match for the orca',
+  (query) => {
+    expect(searchCatalog(query)[0]).toMatchObject({ speciesId: 'orca', kind: 'exact' });
+  },
+);
+
+test.each([
+  ['the blue whale', 'blue-whale'],
+  ['Blue whale (Balaenoptera musculus)', 'blue-whale'],
+  ['what is a false killer whale', 'false-killer-whale'],
+])('"%s" finds the name that it contains', (query, expectedId) => {
+  expect(searchCatalog(query)[0].speciesId).toBe(expectedId);
+});

@@ -58,7 +58,7 @@ export function getStarPoint(speciesId) {
 
 /** The row of a counter column that is behind the window. */
 function readDigit(column) {
-  const rows = column.findByType('Text').props.children.split('\n');
+  const rows = column.findAllByType('Text').map((row) => row.props.children);
   return rows[Math.round(-getTranslation(column).y / typography.diagramFigure.style.lineHeight)];
 }
 

@@ -10,6 +10,7 @@ const FIELD_NAMES: Record<SourcedField, string> = {
   habitatDepth: 'habitat depth',
   forageDepth: 'feeding depth',
   maxDiveDepth: 'record dive',
+  depthNote: 'note on depth',
   status: 'status',
   range: 'range',
   regions: 'regions',

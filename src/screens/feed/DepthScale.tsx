@@ -7,7 +7,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-
 import { Tag } from '@/components/Tag';
 import { DEPTH_ZONES, getDepthZone } from '@/domain/depth';
 import { formatDepth } from '@/domain/format';
@@ -25,16 +24,17 @@ const BOUNDARY_FRACTIONS = BOUNDARY_DEPTHS_M.map((_, index) => index / DEPTH_ZON
 interface DepthScaleProps {
   /** Null over a card with no depth, and when there are no cards. */
   depthM: DerivedValue<number | null>;
+  initialDepthM: number | null;
   hasCards: boolean;
 }
 
-export function DepthScale({ depthM, hasCards }: DepthScaleProps) {
+export function DepthScale({ depthM, initialDepthM, hasCards }: DepthScaleProps) {
   const trackWidth = useWindowDimensions().width - 2 * spacing.screen;
   // The depth changes once per card, so it is ordinary text.
   const cardDepthM = useWorkletValue(() => {
     'worklet';
     return depthM.get();
-  }, null);
+  }, initialDepthM);
   const depthText = cardDepthM === null ? '—' : formatDepth(cardDepthM);
   const zoneLabel = cardDepthM === null ? UNKNOWN_LABEL : getDepthZone(cardDepthM).label;
   const markerStyle = useAnimatedStyle(() => {
@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   readout: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-
   zones: { flexDirection: 'row', gap: 2 },
   zone: { flex: 1, gap: 7 },
   track: { height: TRACK_HEIGHT, borderRadius: radius.pill },

@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { FamilyFilter } from '@/components/FamilyFilter';
 import { WaterBackground } from '@/components/WaterBackground';
-import { speciesList } from '@/data/catalog';
+import { COVERAGE_NOTE, speciesList } from '@/data/catalog';
 import { createFeedItems, type FeedItem, getUnknownDepthSpecies } from '@/domain/feed';
 import { filterSpecies } from '@/domain/filter';
 import { usePanelState } from '@/hooks/usePanelState';
@@ -16,7 +16,7 @@ import type { Region } from '@/types/species';
 
 import { DepthScale } from './DepthScale';
 import { FeedList } from './FeedList';
-import { COVERAGE_NOTE, FeedSummary } from './FeedSummary';
+import { FeedSummary } from './FeedSummary';
 import { MaxDiveCard } from './MaxDiveCard';
 import { RegionPicker } from './RegionPicker';
 import { SpeciesCard } from './SpeciesCard';
@@ -76,7 +76,11 @@ export function FeedScreen() {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <WaterBackground depthM={waterDepthM} column="feed" />
-      <DepthScale depthM={depthM} hasCards={items.length > 0} />
+      <DepthScale
+        depthM={depthM}
+        initialDepthM={items[0]?.depthM ?? null}
+        hasCards={items.length > 0}
+      />
       <View style={styles.filters}>
         <FamilyFilter familyIds={familyIds} onChange={setFamilyIds}>
           <Chip

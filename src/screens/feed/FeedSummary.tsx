@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { speciesList } from '@/data/catalog';
+import { COVERAGE_NOTE } from '@/data/catalog';
 import type { Region } from '@/types/species';
-
-export const COVERAGE_NOTE = `This guide covers ${speciesList.length} of the world’s 90-odd species.`;
 
 export function FeedSummary({
   speciesCount,

@@ -40,7 +40,12 @@ function DigitColumn({ depthM, placeValue, rows }: DepthCounterProps & (typeof C
       testID="depth-digit"
       style={[{ height: rows.length * lineHeight }, animatedStyle]}
     >
-      <AppText variant="diagramFigure">{rows.join('\n')}</AppText>
+      {/* One element per row: Android rounds the lines of a multi-line text to whole pixels. */}
+      {rows.map((row, index) => (
+        <AppText key={index} variant="diagramFigure" style={styles.row}>
+          {row}
+        </AppText>
+      ))}
     </Animated.View>
   );
 }
@@ -64,6 +69,6 @@ export function DepthCounter({ depthM }: DepthCounterProps) {
 
 const styles = StyleSheet.create({
   counter: { height: lineHeight, flexDirection: 'row', overflow: 'hidden' },
-
+  row: { height: lineHeight },
   unit: { marginLeft: 3 },
 });

@@ -8,7 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
-
 import { Deferred } from '@/components/Deferred';
 import {
   type Camera,

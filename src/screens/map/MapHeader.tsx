@@ -56,7 +56,6 @@ export const MapHeader = memo(function MapHeader({ familyIds, onChangeFamilyIds 
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, gap: 6 },
-
   searchBar: {
     height: SEARCH_BAR_HEIGHT,
     flexDirection: 'row',

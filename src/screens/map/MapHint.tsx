@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-
 import { colors, radius, spacing } from '@/theme';
 
 import { useMapLitSpeciesIds } from './useMapLitSpeciesIds';

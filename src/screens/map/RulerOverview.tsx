@@ -5,7 +5,6 @@ import { families, getFamily, speciesList } from '@/data/catalog';
 import { DEPTH_ZONES, getCombinedBand } from '@/domain/depth';
 import { filterSpecies, matchesFamilies } from '@/domain/filter';
 import { getMapY } from '@/domain/mapPosition';
-
 import { colors, zoneColors } from '@/theme';
 import type { Species } from '@/types/species';
 

@@ -7,9 +7,9 @@ import { type Label, LABEL_IMAGE_WIDTH } from '@/domain/labelLayout';
 import type { MapTarget } from '@/domain/mapTargets';
 
 const ALIGNMENTS = {
-  left: { alignItems: 'flex-start', paddingShare: 0 },
-  center: { alignItems: 'center', paddingShare: 0.5 },
-  right: { alignItems: 'flex-end', paddingShare: 1 },
+  left: { alignItems: 'flex-start', paddingFraction: 0 },
+  center: { alignItems: 'center', paddingFraction: 0.5 },
+  right: { alignItems: 'flex-end', paddingFraction: 1 },
 } as const;
 
 /** Added to the estimated width, on the side away from the target, so that the text never wraps. */
@@ -35,11 +35,11 @@ const LabelContent = memo(function LabelContent({
   isEmphasized,
   ...label
 }: TargetLabelProps & Label) {
-  const { alignItems, paddingShare } = ALIGNMENTS[label.alignment];
+  const { alignItems, paddingFraction } = ALIGNMENTS[label.alignment];
   const [name, detail] = target.labelText.split('\n');
   const layout = {
     alignItems,
-    marginLeft: label.x - EXTRA_WIDTH * paddingShare,
+    marginLeft: label.x - EXTRA_WIDTH * paddingFraction,
     marginTop: label.y,
     width: label.width + EXTRA_WIDTH,
     height: label.height,

@@ -7,7 +7,6 @@ import { Star } from '@/components/Star';
 import { getFamily } from '@/data/catalog';
 import { getMapBand } from '@/domain/depth';
 import { formatDepth, formatDepthBand, formatLength, formatLitState } from '@/domain/format';
-
 import type { MapTarget } from '@/domain/mapTargets';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { useIsLit } from '@/hooks/useUserData';
@@ -25,7 +24,6 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 interface TargetViewProps {
   camera: MapCamera;
   target: MapTarget;
-
   isEnabled: boolean;
   /** Null unless selected. A new number replays the pulse. */
   selectionNumber: number | null;

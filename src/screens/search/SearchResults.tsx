@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Divider } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { speciesList } from '@/data/catalog';
+import { COVERAGE_NOTE } from '@/data/catalog';
 import type { SearchResult } from '@/domain/search';
 import { spacing } from '@/theme';
 
@@ -37,7 +37,7 @@ export function SearchResults({ results, onSelect, onShowExamples }: SearchResul
         <EmptyState
           icon="telescope-outline"
           title={NO_MATCH_TITLE}
-          message={`Check the spelling, or try another of its names. This guide covers ${speciesList.length} of the world’s 90-odd species.`}
+          message={`Check the spelling, or try another of its names. ${COVERAGE_NOTE}`}
         >
           <Button variant="neutral" label="Show examples" onPress={onShowExamples} />
         </EmptyState>

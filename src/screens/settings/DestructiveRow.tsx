@@ -4,10 +4,10 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { ModalPanel } from '@/components/ModalPanel';
+import { usePanelState } from '@/hooks/usePanelState';
 import { spacing } from '@/theme';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from '@/hooks/usePanelState';
 
 interface DestructiveRowProps {
   icon: IconName;

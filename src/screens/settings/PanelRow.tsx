@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { ModalPanel } from '@/components/ModalPanel';
+import { usePanelState } from '@/hooks/usePanelState';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from '@/hooks/usePanelState';
 
 interface PanelRowProps {
   icon: IconName;

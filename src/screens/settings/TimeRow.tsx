@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ModalPanel } from '@/components/ModalPanel';
+import { usePanelState } from '@/hooks/usePanelState';
 import { useServices } from '@/hooks/useServices';
 import { useUserData } from '@/hooks/useUserData';
 import { colors, radius, spacing } from '@/theme';
 
 import { SettingsRow } from './SettingsRow';
-import { usePanelState } from '@/hooks/usePanelState';
 
 export function TimeRow() {
   const { timePicker } = useServices();
