@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, spacing } from '@/theme';
+import { colors, sheetSurface, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -51,15 +51,7 @@ export function ModalPanel({ title, onDismiss, children }: ModalPanelProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.backdrop },
-  panel: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.large,
-    borderTopRightRadius: radius.large,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
+  panel: { ...sheetSurface, flexShrink: 1 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import Animated, {
 
 import { waterColumns } from '@/theme';
 
+import { Deferred } from './Deferred';
 import { LightRays } from './LightRays';
 import { MarineSnow } from './MarineSnow';
 
@@ -60,8 +61,10 @@ export const WaterBackground = memo(function WaterBackground({
         <LightRays width={width} height={height * 0.85} />
       </Animated.View>
       <Animated.View style={snowStyle}>
-        <MarineSnow width={width} height={height} />
-        <MarineSnow width={width} height={height} />
+        <Deferred>
+          <MarineSnow width={width} height={height} />
+          <MarineSnow width={width} height={height} />
+        </Deferred>
       </Animated.View>
     </View>
   );

@@ -67,8 +67,10 @@ const Readout = memo(function Readout({ camera }: { camera: MapCamera }) {
   const depthM = useDerivedValue(() => getRulerDepthM(readCamera(values), viewport));
   return (
     <View aria-hidden style={styles.readout}>
-      <DepthCounter depthM={depthM} />
-      <ZoneLabel depthM={depthM} />
+      <Deferred>
+        <DepthCounter depthM={depthM} />
+        <ZoneLabel depthM={depthM} />
+      </Deferred>
     </View>
   );
 });

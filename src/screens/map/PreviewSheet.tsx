@@ -9,7 +9,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
-import { colors, durationsMs, radius, spacing } from '@/theme';
+import { colors, durationsMs, radius, sheetSurface, spacing } from '@/theme';
 
 import { PreviewContent, type PreviewContentProps } from './PreviewContent';
 
@@ -30,7 +30,7 @@ function SheetHandle() {
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.background]} />;
+  return <View style={[style, sheetSurface]} />;
 }
 
 /** Open for as long as it is mounted. */
@@ -85,12 +85,4 @@ const styles = StyleSheet.create({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', paddingTop: spacing.sm },
   grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
-  background: {
-    borderTopLeftRadius: radius.large,
-    borderTopRightRadius: radius.large,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
 });
