@@ -127,6 +127,18 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'collection-complete': defineState('lit=48', openCollection),
   settings: defineState('lit=13&starred=2', openSettings, toggleNotification),
   'settings-about': defineState('lit=13', openSettings, (page) => scrollToHeading(page, 'About')),
+  'settings-depths': defineState('lit=13', openSettings, (page) =>
+    tapButton(page, 'What the depths mean'),
+  ),
+  'settings-landmarks': defineState('lit=13', openSettings, (page) =>
+    tapButton(page, 'Map landmark sources'),
+  ),
+  'settings-cancellation-failed': defineState(
+    'lit=13&rejectCancellation',
+    openSettings,
+    toggleNotification,
+    toggleNotification,
+  ),
   'settings-time': defineState('lit=13', openSettings, (page) => tapButton(page, /^Time/)),
   'settings-denied': defineState('lit=13&denyNotifications', openSettings, toggleNotification),
   'settings-scheduling-failed': defineState(

@@ -6,8 +6,8 @@ import { findWorkletViolations } from '../../scripts/worklets/findWorkletViolati
 import { readCompilerOptions } from '../../scripts/worklets/readCompilerOptions';
 
 const HELPERS = `
-  export function plain(value = 0) { return value; }
-  export function marked(value = 0) { 'worklet'; return value; }`;
+  export function runPlain(value = 0) { return value; }
+  export function runMarked(value = 0) { 'worklet'; return value; }`;
 
 const IMPORTS = `
   import { useCallback, useMemo, useState } from 'react';
@@ -18,25 +18,28 @@ const IMPORTS = `
     useDerivedValue, useSharedValue, withTiming,
   } from 'react-native-reanimated';
   import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-  import { marked, plain } from './helpers';`;
+  import { runMarked, runPlain } from './helpers';`;
 
 const NOT_A_WORKLET = 'is not a worklet';
 
 /** Title: [code, the expression that is reported, part of the message]. */
 const INVALID_FIXTURES = {
-  'a plain call in a worklet': [`function f() { 'worklet'; plain(); }`, 'plain'],
-  'a plain call in a gesture callback': ['Gesture.Pan().onChange(() => plain());', 'plain'],
-  'a plain call in an animated style': ['useAnimatedStyle(() => ({ top: plain() }));', 'plain'],
-  'a plain call in animated props': ['useAnimatedProps(() => ({ x: plain() }));', 'plain'],
-  'a plain call in a derived value': ['useDerivedValue(() => plain());', 'plain'],
-  'a plain call in a reaction': ['useAnimatedReaction(() => 1, () => plain());', 'plain'],
-  'a plain call in a scroll handler': [
-    'useAnimatedScrollHandler({ onScroll() { plain(); } });',
-    'plain',
+  'a plain call in a worklet': [`function runWorklet() { 'worklet'; runPlain(); }`, 'runPlain'],
+  'a plain call in a gesture callback': ['Gesture.Pan().onChange(() => runPlain());', 'runPlain'],
+  'a plain call in an animated style': [
+    'useAnimatedStyle(() => ({ top: runPlain() }));',
+    'runPlain',
   ],
-  'a plain call in an animation callback': ['withTiming(1, {}, () => plain());', 'plain'],
-  'an imported plain function passed to scheduleOnUI': ['scheduleOnUI(plain);', 'plain'],
-  'a plain function passed to a built-in': ['scheduleOnUI(() => [1].map(plain));', 'plain'],
+  'a plain call in animated props': ['useAnimatedProps(() => ({ x: runPlain() }));', 'runPlain'],
+  'a plain call in a derived value': ['useDerivedValue(() => runPlain());', 'runPlain'],
+  'a plain call in a reaction': ['useAnimatedReaction(() => 1, () => runPlain());', 'runPlain'],
+  'a plain call in a scroll handler': [
+    'useAnimatedScrollHandler({ onScroll() { runPlain(); } });',
+    'runPlain',
+  ],
+  'a plain call in an animation callback': ['withTiming(1, {}, () => runPlain());', 'runPlain'],
+  'an imported plain function passed to scheduleOnUI': ['scheduleOnUI(runPlain);', 'runPlain'],
+  'a plain function passed to a built-in': ['scheduleOnUI(() => [1].map(runPlain));', 'runPlain'],
   'a call to another library': ['scheduleOnUI(() => PixelRatio.get());', 'PixelRatio.get'],
   'a call to a state setter': [
     'const [, setValue] = useState(0); scheduleOnUI(() => setValue(1));',
@@ -61,7 +64,7 @@ const INVALID_FIXTURES = {
   ],
   'a plain function that arrives through an interface': [
     `interface Camera { stop: () => void }
-     const camera = useMemo((): Camera => ({ stop: plain }), []);
+     const camera = useMemo((): Camera => ({ stop: runPlain }), []);
      scheduleOnUI(() => camera.stop());`,
     'camera.stop',
   ],
@@ -71,13 +74,13 @@ const INVALID_FIXTURES = {
     'must be defined outside the worklet',
   ],
   'a constant declared after the worklet': [
-    `function f() { 'worklet'; return LIMIT; } const LIMIT = 1;`,
+    `function runWorklet() { 'worklet'; return LIMIT; } const LIMIT = 1;`,
     'LIMIT',
     'is declared after the worklet',
   ],
   'a worklet declared after its caller': [
-    `function f() { 'worklet'; g(); } function g() { 'worklet'; }`,
-    'g',
+    `function runWorklet() { 'worklet'; runOther(); } function runOther() { 'worklet'; }`,
+    'runOther',
     'is declared after the worklet',
   ],
   'a shared value declared after a memoized gesture': [
@@ -89,27 +92,28 @@ const INVALID_FIXTURES = {
     'is declared after the worklet',
   ],
   'a parameter default that reads an outer constant': [
-    `const LIMIT = 1; function f(limit = LIMIT) { 'worklet'; return limit; }`,
+    `const LIMIT = 1; function runWorklet(limit = LIMIT) { 'worklet'; return limit; }`,
     'LIMIT',
     'parameter default',
   ],
 };
 
 const VALID_FIXTURES = {
-  'a worklet from another file': 'Gesture.Pan().onChange(() => marked());',
+  'a worklet from another file': 'Gesture.Pan().onChange(() => runMarked());',
   'built-ins and Reanimated functions':
     'const x = useSharedValue(0); useDerivedValue(() => clamp(Math.abs(x.get()), 0, 1).toFixed());',
-  'a plain function passed to scheduleOnRN': 'scheduleOnUI(() => scheduleOnRN(plain, 1));',
-  'a function defined inside the worklet': 'scheduleOnUI(() => { const get = () => 1; get(); });',
+  'a plain function passed to scheduleOnRN': 'scheduleOnUI(() => scheduleOnRN(runPlain, 1));',
+  'a function defined inside the worklet':
+    'scheduleOnUI(() => { const getOne = () => 1; getOne(); });',
   'a callback named in the same file': 'const getValue = () => 1; useDerivedValue(getValue);',
   'a marked useCallback function': `useDerivedValue(useCallback(() => { 'worklet'; }, []));`,
   'a worklet that arrives as an argument':
-    'function useValue(getValue: () => number) { useDerivedValue(getValue); } useValue(marked);',
-  'a gesture that runs on the JS thread': 'Gesture.Tap().onEnd(() => plain()).runOnJS(true);',
+    'function useValue(getValue: () => number) { useDerivedValue(getValue); } useValue(runMarked);',
+  'a gesture that runs on the JS thread': 'Gesture.Tap().onEnd(() => runPlain()).runOnJS(true);',
   'a module constant declared after a component':
     'function useValue() { useDerivedValue(() => LIMIT); } const LIMIT = 1;',
-  'a recursive worklet': `function f(depth: number) { 'worklet'; if (depth > 0) f(depth - 1); }`,
-  'a literal parameter default': `function f(limit = 1) { 'worklet'; return limit; }`,
+  'a recursive worklet': `function runWorklet(depth: number) { 'worklet'; if (depth > 0) runWorklet(depth - 1); }`,
+  'a literal parameter default': `function runWorklet(limit = 1) { 'worklet'; return limit; }`,
 };
 
 function getFixturePath(title) {

@@ -12,7 +12,8 @@ const DEFINITIONS = {
   Habitat:
     'The depths of its typical dives, feeding included. It starts at the surface, except for the deep-diving specialists. A star sits at the middle of this band. Where no dives have been measured, a river or coastal species takes the depth of the water it keeps to.',
   'Feeds at': 'The published range of its typical feeding dives.',
-  'Record dive': 'The deepest dive that an instrument has recorded. It does not move the star.',
+  'Record dive':
+    'The deepest dive recorded by an instrument in this guide’s sources. It does not move the star.',
 };
 
 function formatZoneDepths(zone: DepthZone): string {
