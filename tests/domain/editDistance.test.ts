@@ -9,6 +9,8 @@ import {
 
 import { PROPERTY_OPTIONS } from '../support/propertyOptions';
 
+const DISTANCE_PROPERTY_OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 1000 };
+
 const word = fc.string({ unit: fc.constantFrom('a', 'b', 'c', '鲸'), maxLength: 6 });
 const distanceLimit = fc.integer({ min: 0, max: 2 });
 
@@ -34,7 +36,7 @@ test('computeEditDistance equals the reference distance up to the limit', () => 
         distance <= maxDistance ? distance : null,
       );
     }),
-    PROPERTY_OPTIONS,
+    DISTANCE_PROPERTY_OPTIONS,
   );
 });
 
@@ -49,7 +51,7 @@ test('findNearestPrefix returns the longest prefix at the smallest reference dis
         distance <= maxDistance ? { distance, length: distances.lastIndexOf(distance) } : null,
       );
     }),
-    PROPERTY_OPTIONS,
+    DISTANCE_PROPERTY_OPTIONS,
   );
 });
 
@@ -62,6 +64,6 @@ test('countAbsentCharacters never exceeds the reference distance', () => {
         countAbsentCharacters(createCharacterMask(query), createCharacterMask(text)) <=
         computeReferenceDistance(query, text),
     ),
-    PROPERTY_OPTIONS,
+    DISTANCE_PROPERTY_OPTIONS,
   );
 });
