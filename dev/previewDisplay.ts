@@ -23,5 +23,8 @@ function applySafeAreaInsets(top: number, bottom: number): void {
 
 export function applyDisplayParameters(parameters: URLSearchParams): void {
   applyTextScale(Number(parameters.get('textScale') ?? 1));
-  applySafeAreaInsets(Number(parameters.get('insetTop')), Number(parameters.get('insetBottom')));
+  // A selector on the style attribute makes every animated style update several times slower.
+  if (parameters.has('insetTop') || parameters.has('insetBottom')) {
+    applySafeAreaInsets(Number(parameters.get('insetTop')), Number(parameters.get('insetBottom')));
+  }
 }
