@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { Deferred } from '@/components/Deferred';
 import { FavouriteButton } from '@/components/FavouriteButton';
 import { IconButton } from '@/components/IconButton';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -12,6 +13,19 @@ import type { Species } from '@/types/species';
 /** The scroll offsets between which the bar, and then its title, fade in. */
 const BAR_FADE_OFFSETS = [20, 110];
 const TITLE_FADE_OFFSETS = [260, 310];
+
+interface FadeInViewProps extends ViewProps {
+  scrollY: SharedValue<number>;
+  /** The scroll offsets at which the view is transparent and opaque. */
+  fadeOffsets: number[];
+}
+
+function FadeInView({ scrollY, fadeOffsets, style, ...props }: FadeInViewProps) {
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollY.get(), fadeOffsets, [0, 1], 'clamp'),
+  }));
+  return <Animated.View style={[style, animatedStyle]} {...props} />;
+}
 
 /** Floats over the hero, and becomes an opaque title bar as the page scrolls under it. */
 export function DetailHeader({
@@ -23,22 +37,25 @@ export function DetailHeader({
 }) {
   const insets = useSafeAreaInsets();
   const navigation = useRootNavigation();
-  const barStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get(), BAR_FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
-  const titleStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollY.get(), TITLE_FADE_OFFSETS, [0, 1], 'clamp'),
-  }));
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <Animated.View style={[styles.bar, barStyle]} />
+      <Deferred>
+        <FadeInView scrollY={scrollY} fadeOffsets={BAR_FADE_OFFSETS} style={styles.bar} />
+      </Deferred>
       <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-      <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-        <AppText variant="chip" numberOfLines={2} style={styles.titleText}>
-          {species.nameEn}
-        </AppText>
-      </Animated.View>
-      <FavouriteButton species={species} />
+      <Deferred>
+        <FadeInView
+          aria-hidden
+          scrollY={scrollY}
+          fadeOffsets={TITLE_FADE_OFFSETS}
+          style={styles.title}
+        >
+          <AppText variant="chip" numberOfLines={2} style={styles.titleText}>
+            {species.nameEn}
+          </AppText>
+        </FadeInView>
+        <FavouriteButton species={species} />
+      </Deferred>
     </View>
   );
 }

@@ -1,48 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { Deferred } from '@/components/Deferred';
 import { LightRays } from '@/components/LightRays';
-import { Pulse, usePulseProgress } from '@/components/Pulse';
 import { SpeciesImage } from '@/components/SpeciesImage';
 import { SecondaryNames } from '@/components/SpeciesNames';
-import { Star } from '@/components/Star';
 import { Tag } from '@/components/Tag';
 import { getFamily } from '@/data/catalog';
 import { colors, spacing } from '@/theme';
 import type { Species } from '@/types/species';
 
 import { IUCN_DISPLAY } from './iucnCategories';
+import { SightingStar } from './SightingStar';
 
-const STAR_RADIUS = 11;
 const STAR_AREA_HEIGHT = 76;
-const PULSE_DIAMETER = 300;
 
-function LightingStar({ colorHex }: { colorHex: string }) {
-  const progress = usePulseProgress();
-  const litStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0.05, 0.45], [0, 1], 'clamp'),
-  }));
-  return (
-    <View testID="lighting-animation" style={styles.starArea}>
-      <Pulse progress={progress} colorHex={colorHex} diameter={PULSE_DIAMETER} />
-      <Star colorHex={colorHex} radius={STAR_RADIUS} isLit={false} />
-      <Animated.View style={[styles.litStar, litStyle]}>
-        <Star colorHex={colorHex} radius={STAR_RADIUS} isLit />
-      </Animated.View>
-    </View>
-  );
-}
-
-export function DetailHero({
-  species,
-  isNewSighting,
-}: {
-  species: Species;
-  isNewSighting: boolean;
-}) {
+export function DetailHero({ species }: { species: Species }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const family = getFamily(species.familyId);
@@ -57,13 +32,11 @@ export function DetailHero({
         style={[styles.water, { height: backgroundHeight }]}
       />
       <LightRays width={width} height={backgroundHeight} />
-      {isNewSighting ? (
-        <LightingStar colorHex={family.colorHex} />
-      ) : (
-        <View style={styles.starArea}>
-          <Star colorHex={family.colorHex} radius={STAR_RADIUS} isLit />
-        </View>
-      )}
+      <View style={styles.starArea}>
+        <Deferred>
+          <SightingStar species={species} />
+        </Deferred>
+      </View>
       <View style={styles.illustration}>
         <SpeciesImage speciesId={species.id} width={width - spacing.lg} isDescribed />
       </View>
@@ -89,8 +62,7 @@ export function DetailHero({
 const styles = StyleSheet.create({
   water: { position: 'absolute', top: 0, left: 0, right: 0 },
   overscroll: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.waterSurface },
-  starArea: { height: STAR_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  litStar: { position: 'absolute' },
+  starArea: { height: STAR_AREA_HEIGHT },
   illustration: { alignItems: 'center' },
   names: { gap: spacing.xs, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.sm },

@@ -13,7 +13,6 @@ import { DetailHero } from './DetailHero';
 import { DetailSections } from './DetailSections';
 import { IdentificationSection } from './IdentificationSection';
 import { MetricCards } from './MetricCards';
-import { useSighting } from './useSighting';
 
 export function DetailScreen({ route }: RootScreenProps<'Detail'>) {
   const { speciesId } = route.params;
@@ -23,8 +22,6 @@ export function DetailScreen({ route }: RootScreenProps<'Detail'>) {
 
 function SpeciesDetail({ species }: { species: Species }) {
   const insets = useSafeAreaInsets();
-  const isNewSighting = useSighting(species);
-
   const scrollY = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
   return (
@@ -34,7 +31,7 @@ function SpeciesDetail({ species }: { species: Species }) {
         onScroll={handleScroll}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.section }}
       >
-        <DetailHero species={species} isNewSighting={isNewSighting} />
+        <DetailHero species={species} />
         <View style={styles.sections}>
           <Deferred>
             <MetricCards species={species} />

@@ -10,7 +10,7 @@ import type { Species } from '@/types/species';
 export function useSighting(species: Species): boolean {
   const { haptics } = useServices();
   const store = useUserDataStore();
-  // Read once instead of subscribed to, so that recording does not render Detail again.
+  // Read once instead of subscribed to, so that recording does not render the caller again.
   const [isNewSighting] = useState(() => !selectIsLit(store.getState(), species.id));
 
   useEffect(() => {
