@@ -1,5 +1,4 @@
 import { memo, useId } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { colors } from '@/theme';
@@ -82,14 +81,12 @@ export function StarShape({
 export const Star = memo(function Star(props: StarShapeProps) {
   const extent = getGlowRadius(props.radius);
   return (
-    <View aria-hidden>
-      <Svg
-        width={extent * 2}
-        height={extent * 2}
-        viewBox={`${-extent} ${-extent} ${extent * 2} ${extent * 2}`}
-      >
-        <StarShape {...props} />
-      </Svg>
-    </View>
+    <Svg
+      width={extent * 2}
+      height={extent * 2}
+      viewBox={`${-extent} ${-extent} ${extent * 2} ${extent * 2}`}
+    >
+      <StarShape {...props} />
+    </Svg>
   );
 });

@@ -8,6 +8,7 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
+import { roundToHalfPoint } from '@/domain/camera';
 import { waterColumns } from '@/theme';
 
 import { Deferred } from './Deferred';
@@ -47,12 +48,13 @@ export const WaterBackground = memo(function WaterBackground({
       'clamp',
     ),
   );
+  const snowY = useDerivedValue(
+    () => -roundToHalfPoint((depthM.get() * SNOW_POINTS_PER_METRE) % height),
+  );
 
   const waterStyle = useAnimatedStyle(() => ({ backgroundColor: waterColor.get() }));
   const lightStyle = useAnimatedStyle(() => ({ opacity: lightOpacity.get() }));
-  const snowStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -((depthM.get() * SNOW_POINTS_PER_METRE) % height) }],
-  }));
+  const snowStyle = useAnimatedStyle(() => ({ transform: [{ translateY: snowY.get() }] }));
 
   return (
     <View aria-hidden style={styles.background}>

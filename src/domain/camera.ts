@@ -44,6 +44,12 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+/** For a slowly moving view, which then needs no update in most frames. */
+export function roundToHalfPoint(value: number): number {
+  'worklet';
+  return Math.round(value * 2) / 2;
+}
+
 /** Points per unit of mapX and of mapY. */
 export function getMapScale(viewport: Viewport, zoom: number): Point {
   'worklet';

@@ -15,6 +15,7 @@ import {
   getCenterDepthM,
   getMapScale,
   panCamera,
+  roundToHalfPoint,
   zoomCamera,
 } from '@/domain/camera';
 import { MAX_DEPTH_M } from '@/domain/depth';
@@ -112,10 +113,8 @@ export const DepthRuler = memo(function DepthRuler({
     MIN_THUMB_HEIGHT,
     (viewport.height / getMapScale(viewport, idleCamera.zoom).y) * scaleY,
   );
-  // Rounded to half points, so that a slow drag does not update the thumb in every frame.
-  const thumbY = useDerivedValue(
-    () =>
-      Math.round((getCenterDepthM(readCamera(values), viewport) / MAX_DEPTH_M) * scaleY * 2) / 2,
+  const thumbY = useDerivedValue(() =>
+    roundToHalfPoint((getCenterDepthM(readCamera(values), viewport) / MAX_DEPTH_M) * scaleY),
   );
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateY: thumbY.get() }] }));
 
