@@ -3,6 +3,15 @@ import { expect, test } from '@playwright/test';
 import { openTab, scrollFeedTo, selectRegion, tapButton } from './support/app';
 import { dragTouch } from './support/touch';
 
+/** The readout is a column of every depth, of which its parent shows one row. */
+function readDepthText(page) {
+  return page.getByTestId('feed-depth').evaluate((column) => {
+    const { top } = column.parentElement.getBoundingClientRect();
+    return [...column.children].find((row) => Math.abs(row.getBoundingClientRect().top - top) < 1)
+      .textContent;
+  });
+}
+
 test.beforeEach(async ({ page }) => {
   await page.goto('/?lit=0');
   await openTab(page, 'Dive Feed');
@@ -16,9 +25,7 @@ test('swiping to the bottom increases the scale monotonically, to the deepest re
   const depthsM = [];
   await expect(async () => {
     await dragTouch(page, { x: 200, y: 720 }, { x: 200, y: 220 }, { isFling: true, stepCount: 6 });
-    depthsM.push(
-      Number.parseInt((await page.getByTestId('feed-depth').innerText()).replace(',', '')),
-    );
+    depthsM.push(Number.parseInt((await readDepthText(page)).replace(',', '')));
     expect(depthsM.at(-1)).toBe(2992);
   }).toPass({ intervals: [100] });
   expect(depthsM).toEqual([...depthsM].sort((a, b) => a - b));

@@ -5,7 +5,13 @@ import { applyAlpha, radius, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { ColorDot } from './ColorDot';
 
-export function Tag({ label, colorHex }: { label: string; colorHex: string }) {
+interface TagProps {
+  label: string;
+  colorHex: string;
+  variant?: 'capitals' | 'compactCapitals';
+}
+
+export function Tag({ label, colorHex, variant = 'capitals' }: TagProps) {
   return (
     <View
       style={[
@@ -14,7 +20,7 @@ export function Tag({ label, colorHex }: { label: string; colorHex: string }) {
       ]}
     >
       <ColorDot color={colorHex} size={6} />
-      <AppText variant="capitals" style={[styles.label, { color: colorHex }]}>
+      <AppText variant={variant} style={[styles.label, { color: colorHex }]}>
         {label}
       </AppText>
     </View>

@@ -1,6 +1,8 @@
 export const colors = {
   canvas: '#0C1015',
   card: 'rgba(0, 0, 0, 0.2)',
+  /** Darker than sunlit water and lighter than the abyss, so that it shows against both. */
+  feedCard: 'rgba(16, 31, 46, 0.55)',
   sheet: '#111823',
   toast: '#253041',
   control: 'rgba(255, 255, 255, 0.07)',

@@ -46,6 +46,7 @@ export const typography = {
   smallChinese: createPreset(null, 13, 18),
   footnote: createPreset(REGULAR, 12, 17),
   capitals: createPreset(SEMI_BOLD, 11, 14, CAPITALS),
+  compactCapitals: createPreset(SEMI_BOLD, 11, 14, { ...CAPITALS, maxScale: 1.25 }),
   button: createPreset(BOLD, 16, 20, { maxScale: 1.6 }),
   field: createPreset(REGULAR, 16, 22, { maxScale: 1.4 }),
   chip: createPreset(SEMI_BOLD, 14, 18, { maxScale: 1.4 }),

@@ -1,7 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { speciesList } from '@/data/catalog';
+import { getSpecies, speciesList } from '@/data/catalog';
+import { getMapDepthM } from '@/domain/depth';
+import { formatDepth } from '@/domain/format';
 
 import {
   getFeedItems,
@@ -32,9 +34,18 @@ describe('cards', () => {
     expect(within(card).getByTestId('illustration-sperm-whale')).toBeOnTheScreen();
   });
 
-  test('the list is virtualised', async () => {
+  test('opening the feed mounts only its first cards', async () => {
     await openFeed();
     expect(screen.getAllByTestId(/^illustration-/).length).toBeLessThan(24);
+  });
+
+  test('a card more than 20 screens below the viewport is not mounted', async () => {
+    await openFeed(createServices(), ROW_HEIGHT);
+    for (let batchIndex = 0; batchIndex < 5; batchIndex += 1) {
+      await scrollFeed(0, ROW_HEIGHT);
+    }
+    const isMounted = (index) => screen.queryByTestId(`feed-${getFeedItems()[index].key}`) !== null;
+    expect([isMounted(18), isMounted(24)]).toEqual([true, false]);
   });
 
   test('showing a card lights no star', async () => {
@@ -71,6 +82,20 @@ test('the scale is right after a jump back up', async () => {
   const readings = await scrollFeedToIndex(12);
   await scrollFeed(4 * ROW_HEIGHT);
   expect(readFeedDepth()).toBe(readings[4]);
+});
+
+test('the scale shows the first card of a newly selected family', async () => {
+  await openFeed();
+  await scrollFeedToIndex(4);
+  await pressControl('Sperm whales');
+  await scrollFeed(0);
+  expect(readFeedDepth()).toBe(formatDepth(getMapDepthM(getSpecies('sperm-whale'))));
+});
+
+test('the spoken label has the depth that the scale shows once the scroll ends', async () => {
+  await openFeed();
+  await scrollFeedToIndex(6);
+  expect(screen.getByLabelText(`Depth ${readFeedDepth()}, Sunlit`)).toBeOnTheScreen();
 });
 
 test('the water is darker in the twilight zone than at the top', async () => {

@@ -1,14 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, emitLayout, pressControl, renderApp } from './renderApp';
+import { readSlidingText } from './map';
+import { advanceTime, emitLayout, INCLUDE_HIDDEN, pressControl, renderApp } from './renderApp';
 
 export const ROW_HEIGHT = 260;
-const LIST_SIZE = { width: 390, height: 600 };
+const LIST_WIDTH = 390;
+const LIST_HEIGHT = 600;
 
 const getList = () => screen.getByTestId('feed-list');
 
 export function readFeedDepth() {
-  return screen.getByTestId('feed-depth').props.children;
+  return readSlidingText(screen.getByTestId('feed-depth', INCLUDE_HIDDEN));
 }
 
 export function getFeedItems() {
@@ -16,22 +18,29 @@ export function getFeedItems() {
 }
 
 /** Scrolls as the platform would report it, then lays out each row that the list has rendered. */
-export async function scrollFeed(y) {
+export async function scrollFeed(y, listHeight = LIST_HEIGHT) {
   const contentSize = {
-    ...LIST_SIZE,
-    height: getFeedItems().length * ROW_HEIGHT + LIST_SIZE.height,
+    width: LIST_WIDTH,
+    height: getFeedItems().length * ROW_HEIGHT + listHeight,
   };
   fireEvent(getList(), 'contentSizeChange', contentSize.width, contentSize.height);
   fireEvent.scroll(getList(), {
-    nativeEvent: { contentOffset: { x: 0, y }, contentSize, layoutMeasurement: LIST_SIZE },
+    nativeEvent: {
+      contentOffset: { x: 0, y },
+      contentSize,
+      layoutMeasurement: { width: LIST_WIDTH, height: listHeight },
+    },
   });
   await advanceTime(120);
+  const rowsByTestId = new Map(
+    screen.getAllByTestId(/^feed-/).map((row) => [row.props.testID, row]),
+  );
   getFeedItems().forEach(({ key }, index) => {
-    const row = screen.queryByTestId(`feed-${key}`);
+    const row = rowsByTestId.get(`feed-${key}`);
     if (row) {
       const event = {
         nativeEvent: {
-          layout: { x: 0, y: index * ROW_HEIGHT, width: LIST_SIZE.width, height: ROW_HEIGHT },
+          layout: { x: 0, y: index * ROW_HEIGHT, width: LIST_WIDTH, height: ROW_HEIGHT },
         },
       };
       act(() => row.props.onLayout(event));
@@ -42,11 +51,11 @@ export async function scrollFeed(y) {
   await advanceTime(120);
 }
 
-export async function openFeed(services?) {
+export async function openFeed(services?, listHeight = LIST_HEIGHT) {
   await renderApp(services);
   await pressControl('Dive Feed');
-  emitLayout(getList(), LIST_SIZE);
-  await scrollFeed(0);
+  emitLayout(getList(), { width: LIST_WIDTH, height: listHeight });
+  await scrollFeed(0, listHeight);
 }
 
 /** Scrolls one row at a time until the item at `index` is at the top. Returns the scale at each row. */

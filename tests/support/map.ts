@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -10,7 +11,6 @@ import { RULER_WIDTH } from '@/screens/map/DepthRuler';
 import { LENGTH_AXIS_HEIGHT } from '@/screens/map/LengthAxis';
 import { mapTargets, maxMapY } from '@/screens/map/mapContent';
 import { HEADER_HEIGHT } from '@/screens/map/MapHeader';
-import { typography } from '@/theme';
 
 import { advanceTime, INCLUDE_HIDDEN, MAP_SIZE, pressControl } from './renderApp';
 
@@ -56,15 +56,16 @@ export function getStarPoint(speciesId) {
   return { x: x + offsetX, y: y + offsetY };
 }
 
-/** The row of a counter column that is behind the window. */
-function readDigit(column) {
-  const rows = column.findAllByType('Text').map((row) => row.props.children);
-  return rows[Math.round(-getTranslation(column).y / typography.diagramFigure.style.lineHeight)];
+/** The row of a `SlidingText` that is behind its window. */
+export function readSlidingText(column) {
+  const rows = column.findAllByType('Text');
+  const rowHeight = StyleSheet.flatten(rows[0].props.style).height;
+  return rows[Math.round(-getTranslation(column).y / rowHeight)].props.children;
 }
 
 export function readRuler() {
   return {
-    depth: `${screen.getAllByTestId('depth-digit', INCLUDE_HIDDEN).map(readDigit).join('')} m`,
+    depth: `${screen.getAllByTestId('depth-digit', INCLUDE_HIDDEN).map(readSlidingText).join('')} m`,
     zone: screen.getByTestId('ruler-zone', INCLUDE_HIDDEN).props.children,
   };
 }

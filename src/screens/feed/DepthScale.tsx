@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   type DerivedValue,
@@ -9,9 +10,12 @@ import Animated, {
 import { AppText } from '@/components/AppText';
 import { Tag } from '@/components/Tag';
 import { DEPTH_ZONES, getDepthZone } from '@/domain/depth';
+import type { FeedItem } from '@/domain/feed';
 import { formatDepth } from '@/domain/format';
-import { useWorkletValue } from '@/hooks/useWorkletValue';
+import { useDebouncedWorkletValue, useWorkletValue } from '@/hooks/useWorkletValue';
 import { applyAlpha, colors, durationsMs, radius, spacing } from '@/theme';
+
+import { DepthReadout, READOUT_HEIGHT } from './DepthReadout';
 
 const MARKER_SIZE = 12;
 const TRACK_HEIGHT = 4;
@@ -21,22 +25,50 @@ const UNKNOWN_LABEL = 'Depth unknown';
 const BOUNDARY_DEPTHS_M = [0, ...DEPTH_ZONES.map((zone) => zone.maxM)];
 const BOUNDARY_FRACTIONS = BOUNDARY_DEPTHS_M.map((_, index) => index / DEPTH_ZONES.length);
 
+/** The label is for screen readers, so it is not rendered for each card that a fling passes. */
+const LABEL_DELAY_MS = 200;
+
 interface DepthScaleProps {
+  items: readonly FeedItem[];
   /** Null over a card with no depth, and when there are no cards. */
   depthM: DerivedValue<number | null>;
-  initialDepthM: number | null;
-  hasCards: boolean;
 }
 
-export function DepthScale({ depthM, initialDepthM, hasCards }: DepthScaleProps) {
+function getZoneLabel(depthM: number | null): string {
+  'worklet';
+  return depthM === null ? UNKNOWN_LABEL : getDepthZone(depthM).label;
+}
+
+/** Gives the scale its spoken label. A separate component, so that a new label renders no child. */
+function ScaleGroup({ items, depthM, children }: PropsWithChildren<DepthScaleProps>) {
+  const idleDepthM = useDebouncedWorkletValue(
+    () => {
+      'worklet';
+      return depthM.get();
+    },
+    items[0]?.depthM ?? null,
+    LABEL_DELAY_MS,
+  );
+  const label =
+    idleDepthM === null
+      ? UNKNOWN_LABEL
+      : `Depth ${formatDepth(idleDepthM)}, ${getZoneLabel(idleDepthM)}`;
+  return (
+    <View accessible role="group" aria-label={label} style={styles.scale}>
+      {children}
+    </View>
+  );
+}
+
+export function DepthScale({ items, depthM }: DepthScaleProps) {
   const trackWidth = useWindowDimensions().width - 2 * spacing.screen;
-  // The depth changes once per card, so it is ordinary text.
-  const cardDepthM = useWorkletValue(() => {
-    'worklet';
-    return depthM.get();
-  }, initialDepthM);
-  const depthText = cardDepthM === null ? '—' : formatDepth(cardDepthM);
-  const zoneLabel = cardDepthM === null ? UNKNOWN_LABEL : getDepthZone(cardDepthM).label;
+  const zoneLabel = useWorkletValue(
+    () => {
+      'worklet';
+      return getZoneLabel(depthM.get());
+    },
+    getZoneLabel(items[0]?.depthM ?? null),
+  );
   const markerStyle = useAnimatedStyle(() => {
     const fraction = interpolate(depthM.get() ?? 0, BOUNDARY_DEPTHS_M, BOUNDARY_FRACTIONS);
     return {
@@ -48,18 +80,14 @@ export function DepthScale({ depthM, initialDepthM, hasCards }: DepthScaleProps)
   });
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={cardDepthM === null ? UNKNOWN_LABEL : `Depth ${depthText}, ${zoneLabel}`}
-      style={styles.scale}
-    >
+    <ScaleGroup items={items} depthM={depthM}>
       <View style={styles.readout}>
-        <AppText testID="feed-depth" variant="display">
-          {depthText}
-        </AppText>
-        {hasCards && (
+        <View style={styles.figure}>
+          <DepthReadout items={items} depthM={depthM} />
+        </View>
+        {items.length > 0 && (
           <Tag
+            variant="compactCapitals"
             label={zoneLabel}
             colorHex={zoneLabel === UNKNOWN_LABEL ? colors.textSecondary : colors.accent}
           />
@@ -81,18 +109,24 @@ export function DepthScale({ depthM, initialDepthM, hasCards }: DepthScaleProps)
         ))}
         <Animated.View style={[styles.marker, markerStyle]} />
       </View>
-    </View>
+    </ScaleGroup>
   );
 }
 
 const styles = StyleSheet.create({
   scale: {
-    gap: 10,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  readout: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  readout: {
+    height: READOUT_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingBottom: 10,
+  },
+  // Out of the flow, because it is as wide as its longest row whichever row it shows.
+  figure: { position: 'absolute', top: 0, left: 0 },
   zones: { flexDirection: 'row', gap: 2 },
   zone: { flex: 1, gap: 7 },
   track: { height: TRACK_HEIGHT, borderRadius: radius.pill },

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,13 +5,8 @@ import { SpeciesImage } from '@/components/SpeciesImage';
 import { Touchable } from '@/components/Touchable';
 import { getFamily } from '@/data/catalog';
 import { useOpenSpecies } from '@/hooks/useRootNavigation';
-import { applyAlpha, colors, radius, spacing } from '@/theme';
+import { colors, radius, spacing } from '@/theme';
 import type { Species } from '@/types/species';
-
-const SHEEN_COLORS = [
-  applyAlpha(colors.waterHighlight, 0.09),
-  applyAlpha(colors.waterHighlight, 0),
-] as const;
 
 interface FeedCardFrameProps {
   species: Species;
@@ -28,7 +22,6 @@ export function FeedCardFrame({ species, label, header, children }: FeedCardFram
   const imageWidth = useWindowDimensions().width - 2 * (spacing.screen + spacing.md);
   return (
     <Touchable aria-label={label} onPress={() => openSpecies(species.id)} style={styles.card}>
-      <LinearGradient colors={SHEEN_COLORS} style={StyleSheet.absoluteFill} />
       <View style={[styles.familyBar, { backgroundColor: getFamily(species.familyId).colorHex }]} />
       <View style={styles.header}>{header}</View>
       <View style={styles.illustration}>
@@ -40,14 +33,22 @@ export function FeedCardFrame({ species, label, header, children }: FeedCardFram
 }
 
 const styles = StyleSheet.create({
+  // A flat fill and no clipping: on iOS a gradient allocates a bitmap for each mounted card.
   card: {
-    overflow: 'hidden',
     borderRadius: radius.large,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.feedCard,
   },
-  familyBar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
+  familyBar: {
+    position: 'absolute',
+    top: radius.large,
+    bottom: radius.large,
+    left: -1,
+    width: 4,
+    borderTopRightRadius: 4,
+    borderBottomRightRadius: 4,
+  },
   header: {
     minHeight: 34,
     flexDirection: 'row',

@@ -12,6 +12,12 @@ import { spacing } from '@/theme';
 /** No card is shorter. The footer fills the rest of the list, so the last card can reach the top. */
 const MIN_CARD_HEIGHT = 200;
 
+/**
+ * Rows are mounted up to 20 screens either way, which is the whole list on most phones. With fewer,
+ * a fling on a slow device overtakes the mounting and shows blank cards.
+ */
+const WINDOW_SCREEN_COUNT = 41;
+
 interface FeedRowProps {
   item: FeedItem;
   renderContent: (item: FeedItem) => ReactNode;
@@ -83,9 +89,7 @@ export function FeedList({
       renderItem={renderItem}
       ListFooterComponent={footer}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={150}
-      windowSize={17}
+      windowSize={WINDOW_SCREEN_COUNT}
       onScroll={onScroll}
       onLayout={handleLayout}
     />

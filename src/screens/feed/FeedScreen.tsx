@@ -76,11 +76,7 @@ export function FeedScreen() {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <WaterBackground depthM={waterDepthM} column="feed" />
-      <DepthScale
-        depthM={depthM}
-        initialDepthM={items[0]?.depthM ?? null}
-        hasCards={items.length > 0}
-      />
+      <DepthScale items={items} depthM={depthM} />
       <View style={styles.filters}>
         <FamilyFilter familyIds={familyIds} onChange={setFamilyIds}>
           <Chip

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  type DerivedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-} from 'react-native-reanimated';
+import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { SlidingText } from '@/components/SlidingText';
 import { typography } from '@/theme';
 
 const { lineHeight } = typography.diagramFigure.style;
@@ -32,28 +29,18 @@ function DigitColumn({ depthM, placeValue, rows }: DepthCounterProps & (typeof C
     const hasDigit = value !== null && (value >= placeValue || placeValue === 1);
     return hasDigit ? Math.floor(value / placeValue) % 10 : lastRowIndex;
   });
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -rowIndex.get() * lineHeight }],
-  }));
   return (
-    <Animated.View
+    <SlidingText
       testID="depth-digit"
-      style={[{ height: rows.length * lineHeight }, animatedStyle]}
-    >
-      {/* One element per row: Android rounds the lines of a multi-line text to whole pixels. */}
-      {rows.map((row, index) => (
-        <AppText key={index} variant="diagramFigure" style={styles.row}>
-          {row}
-        </AppText>
-      ))}
-    </Animated.View>
+      variant="diagramFigure"
+      rows={rows}
+      rowIndex={rowIndex}
+      rowHeight={lineHeight}
+    />
   );
 }
 
-/**
- * A depth that changes on the UI thread. Each digit is a column that slides behind a one-line
- * window, so a new value needs neither a React render nor a text layout.
- */
+/** A depth that changes on the UI thread, one sliding column per digit. */
 export function DepthCounter({ depthM }: DepthCounterProps) {
   return (
     <View style={styles.counter}>
@@ -68,7 +55,6 @@ export function DepthCounter({ depthM }: DepthCounterProps) {
 }
 
 const styles = StyleSheet.create({
-  counter: { height: lineHeight, flexDirection: 'row', overflow: 'hidden' },
-  row: { height: lineHeight },
+  counter: { flexDirection: 'row' },
   unit: { marginLeft: 3 },
 });
