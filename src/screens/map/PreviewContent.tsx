@@ -20,7 +20,7 @@ export interface PreviewContentProps {
   target: MapTarget;
   /** Every target that was within reach of the tap, including `target`. */
   nearbyTargets: readonly MapTarget[];
-  onSelect: (target: MapTarget) => void;
+  onSelect: (target: MapTarget, nearbyTargets: readonly MapTarget[]) => void;
   onClose: () => void;
 }
 
@@ -53,7 +53,7 @@ function NearbyTargets({ target, nearbyTargets, onSelect }: PreviewContentProps)
             label={nearbyTarget.species.shortName}
             aria-label={`Nearby: ${nearbyTarget.species.nameEn}`}
             colorHex={getFamily(nearbyTarget.species.familyId).colorHex}
-            onPress={() => onSelect(nearbyTarget)}
+            onPress={() => onSelect(nearbyTarget, nearbyTargets)}
           />
         ))}
     </ScrollView>

@@ -2,12 +2,11 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useBackButton } from '@/hooks/useBackButton';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { colors, durationsMs, radius, sheetSurface, spacing } from '@/theme';
 
@@ -34,15 +33,19 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 }
 
 /** Open for as long as it is mounted. */
-export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: PreviewSheetProps) {
+export const PreviewSheet = memo(function PreviewSheet({
+  maxHeight,
+  onHeightChange,
+  ...contentProps
+}: PreviewSheetProps) {
   const { onClose, target } = contentProps;
   useBackButton(onClose);
-  const [contentSize, handleLayout] = useLayoutSize();
-  useEffect(() => {
-    if (contentSize) {
-      onHeightChange(contentSize.height + HANDLE_HEIGHT);
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden sheet reports a height of 0.
+    if (layout.height > 0) {
+      onHeightChange(layout.height + HANDLE_HEIGHT);
     }
-  }, [contentSize, onHeightChange]);
+  }
   const [titleRef, focusTitle] = useScreenReaderFocus();
   return (
     <Animated.View
@@ -74,7 +77,7 @@ export function PreviewSheet({ maxHeight, onHeightChange, ...contentProps }: Pre
       </BottomSheet>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

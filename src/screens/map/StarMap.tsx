@@ -109,7 +109,7 @@ export function StarMap({ width, height, focusSpeciesId, onFocusHandled }: StarM
           target={selection.target}
           nearbyTargets={selection.nearbyTargets}
           maxHeight={height - top - MIN_VISIBLE_HEIGHT}
-          onSelect={(target) => selectTarget(target, selection.nearbyTargets)}
+          onSelect={selectTarget}
           onClose={clearSelection}
           onHeightChange={setPreviewHeight}
         />
