@@ -114,6 +114,13 @@ test.describe('with the intro seen', () => {
   });
 });
 
+test('the largest star is not shrunk to fit its touch target', async ({ page }) => {
+  await page.goto('/?lit=48');
+  const drawing = page.getByTestId('star-blue-whale').locator('svg');
+  const expectedHeight = Number(await drawing.getAttribute('height'));
+  expect((await drawing.boundingBox()).height).toBeCloseTo(expectedHeight);
+});
+
 test('under reduced motion the camera arrives without a flight', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/?lit=1');

@@ -1,4 +1,5 @@
 import { memo, useId } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { colors } from '@/theme';
@@ -81,12 +82,14 @@ export function StarShape({
 export const Star = memo(function Star(props: StarShapeProps) {
   const extent = getGlowRadius(props.radius);
   return (
-    <Svg
-      width={extent * 2}
-      height={extent * 2}
-      viewBox={`${-extent} ${-extent} ${extent * 2} ${extent * 2}`}
-    >
-      <StarShape {...props} />
-    </Svg>
+    <View aria-hidden>
+      <Svg
+        width={extent * 2}
+        height={extent * 2}
+        viewBox={`${-extent} ${-extent} ${extent * 2} ${extent * 2}`}
+      >
+        <StarShape {...props} />
+      </Svg>
+    </View>
   );
 });
