@@ -8,7 +8,7 @@ import { spacing, typography } from '@/theme';
 
 const { style, maxScale } = typography.display;
 
-/** Holds a line at the largest text scale, and the tail of a comma below it. */
+/** Holds a line at the largest text scale, and the descender of a comma. */
 export const READOUT_HEIGHT = Math.ceil(style.lineHeight * maxScale) + spacing.xs;
 
 interface DepthReadoutProps {
